@@ -1,0 +1,15 @@
+export * from './api';
+export * from './choices';
+export * from './dates';
+export * from './drawing';
+export * from './input/email';
+export * from './input/numbers';
+export * from './input/parsed';
+export * from './input/text';
+export * from './limits';
+export * from './money';
+export * from './pricing';
+export * from './records';
+export * from './report';
+export * from './retry';
+export { boundedText, cents as centsSchema, emailSchema, idSchema } from './schemaParts';
