@@ -1,0 +1,79 @@
+import { fitInside, markWidth, outlinePath, type ReportPhoto } from '@termite/domain';
+import { sideBySide } from '../layout/columns';
+import { paragraph } from '../layout/paragraph';
+import { bond, gap, type Strip } from '../layout/strip';
+import type { Box, Sheet } from '../pdf/sheet';
+import type { Source, SourceOf } from '../pictures/source';
+import { COLOUR, CONTENT_WIDTH, TYPE } from '../theme';
+import { drawLabels, frame, strokePath, within } from './drawing';
+
+const GUTTER = 10;
+/** A row holds two photos on their side, or three upright. */
+const ROW = { least: 160, usual: 190, upright: 215 };
+/** However thin a photo is, its cell is wide enough for a caption. */
+const THINNEST_CELL = 0.62;
+const HALO = 1.6;
+
+interface Cell {
+  photo: ReportPhoto;
+  source: Source;
+  /** Width over height. */
+  ratio: number;
+}
+
+const heightToFill = (row: readonly Cell[]): number =>
+  (CONTENT_WIDTH - GUTTER * (row.length - 1)) / row.reduce((sum, { ratio }) => sum + ratio, 0);
+
+function rowsOf(cells: readonly Cell[]): Cell[][] {
+  const rows: Cell[][] = [];
+  for (const cell of cells) {
+    const last = rows.at(-1);
+    if (last && heightToFill([...last, cell]) >= ROW.least) last.push(cell);
+    else rows.push([cell]);
+  }
+  return rows;
+}
+
+function drawPhoto(sheet: Sheet, { photo: { marks }, source }: Cell, box: Box): void {
+  sheet.picture(source, box);
+  frame(sheet, box);
+  if (marks.length === 0) return;
+  within(sheet, box, () => {
+    const path = outlinePath(marks, box);
+    strokePath(sheet, path, markWidth(box) * HALO, COLOUR.paper);
+    strokePath(sheet, path, markWidth(box), COLOUR.mark);
+    drawLabels(sheet, marks, box, COLOUR.mark);
+  });
+}
+
+function rowStrips(row: readonly Cell[]): Strip[] {
+  const height = Math.min(heightToFill(row), row.some(({ ratio }) => ratio < 1) ? ROW.upright : ROW.usual);
+  let next = 0;
+  const placed = row.map((cell) => {
+    const [x, width] = [next, cell.ratio * height];
+    next += width + GUTTER;
+    return { cell, x, width };
+  });
+  const pictures: Strip = {
+    height,
+    keepWithNext: true,
+    draw: (sheet, left, y) =>
+      placed.forEach(({ cell, x, width }) =>
+        drawPhoto(sheet, cell, { ...fitInside(cell.source, { width, height }), x: left + x, y }),
+      ),
+  };
+  const captions = placed.map(({ cell, x, width }) => ({
+    x,
+    strips: paragraph(cell.photo.caption, TYPE.note, width),
+  }));
+  return [bond(8), pictures, bond(2), ...sideBySide(captions), gap(0)];
+}
+
+/** Photos in their order, whole, with their marks and captions. */
+export function photoStrips(photos: readonly ReportPhoto[], sourceOf: SourceOf): Strip[][] {
+  const cells = photos.map((photo) => {
+    const source = sourceOf(photo);
+    return { photo, source, ratio: Math.max(THINNEST_CELL, source.width / source.height) };
+  });
+  return rowsOf(cells).map(rowStrips);
+}

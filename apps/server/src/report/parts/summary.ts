@@ -1,0 +1,75 @@
+import { isBlank, TERMS, type ReportFinding } from '@termite/domain';
+import { sideBySide } from '../layout/columns';
+import { paragraph } from '../layout/paragraph';
+import { bond, remindedBy, together, withNext, type Strip } from '../layout/strip';
+import { tableOf } from '../layout/table';
+import { textWidth } from '../text/runs';
+import { COLOUR, CONTENT_WIDTH, TYPE } from '../theme';
+import { heading } from './heading';
+import { panel, PANEL_WIDTH } from './panel';
+import type { Report } from './report';
+import {
+  inSection,
+  NOTHING,
+  sectionsUsed,
+  subtotalOf,
+  TOTALS_WIDTH,
+  totalsStrips,
+  unpricedNote,
+} from './totals';
+
+function nothingFound(): Strip[] {
+  const text = 'The inspector recorded no findings in the areas inspected, so no work or cost is listed.';
+  return together(
+    panel([...paragraph('No findings', TYPE.lead, PANEL_WIDTH), ...paragraph(text, TYPE.body, PANEL_WIDTH)]),
+  );
+}
+
+function countsTable(report: Report): Strip[] {
+  const { findings } = report;
+  const sections = sectionsUsed(findings);
+  const table = tableOf([
+    { title: 'Findings by category' },
+    ...sections.map((section) => {
+      const title = TERMS.section[section];
+      return { title, width: Math.max(84, textWidth(title, TYPE.label) + 14), align: 'right' as const };
+    }),
+    { title: 'Cost', width: 92, align: 'right' },
+  ]);
+  const bySection = (some: ReportFinding[], describe: (some: ReportFinding[]) => string): string[] =>
+    sections.map((section) => describe(inSection(some, section)));
+  const count = ({ length }: ReportFinding[]): string => (length > 0 ? String(length) : NOTHING);
+  const cost = (some: ReportFinding[]): string => subtotalOf(some, findings);
+
+  const rows = [...new Set(findings.map(({ categoryName }) => categoryName))].flatMap((name) => {
+    const some = findings.filter(({ categoryName }) => categoryName === name);
+    return table.row([isBlank(name) ? TERMS.notRecorded : name, ...bySection(some, count), cost(some)]);
+  });
+  const sums = withNext(table.row(['Cost by section', ...bySection(findings, cost)], TYPE.strongCell));
+  return [...table.header, ...remindedBy(table.header, [...rows, ...sums])];
+}
+
+function legend(report: Report): Strip[] {
+  const width = CONTENT_WIDTH - TOTALS_WIDTH - 12;
+  const meanings = sectionsUsed(report.findings).map(
+    (section) => `${TERMS.section[section]}: ${TERMS.sectionMeaning[section]}`,
+  );
+  return [
+    bond(2),
+    ...paragraph(meanings.join('\n'), TYPE.note, width),
+    ...paragraph(unpricedNote(report), { ...TYPE.note, colour: COLOUR.amber }, width),
+  ];
+}
+
+export function summaryStrips(report: Report): Strip[] {
+  if (report.findings.length === 0) return [...heading('Summary', 14), ...nothingFound()];
+  return [
+    ...heading('Summary', 12),
+    ...countsTable(report),
+    bond(4),
+    ...sideBySide([
+      { x: 6, strips: legend(report) },
+      { x: 0, strips: totalsStrips(report) },
+    ]),
+  ];
+}
