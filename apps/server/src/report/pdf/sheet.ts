@@ -43,7 +43,8 @@ export class Sheet {
 
   /** Places a picture whose pixels come later, once it is known how many bytes the pages leave for them. */
   picture(source: Source, { x, y, width, height }: Box): void {
-    const image = this.images.get(source) ?? this.doc.ref({});
+    // pdfkit deflates any stream that is opened without a filter.
+    const image = this.images.get(source) ?? this.doc.ref({ Filter: 'DCTDecode' });
     this.images.set(source, image);
     const name = `Picture${image.id}`;
     this.doc.page.xobjects[name] = image;
@@ -63,7 +64,6 @@ export class Sheet {
         Height: rendition.height,
         ColorSpace: 'DeviceRGB',
         BitsPerComponent: 8,
-        Filter: 'DCTDecode',
       });
       image.end(rendition.jpeg);
     }

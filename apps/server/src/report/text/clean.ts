@@ -1,6 +1,6 @@
 const LINE_END = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 /** Joiners and emoji tags stay, because they change the glyphs around them. */
-const INVISIBLE = /(?![\n\u200c\u200d\u{e0020}-\u{e007f}])[\p{Cc}\p{Cf}]/gu;
+const INVISIBLE = /(?![\n\p{Join_Control}\u{e0020}-\u{e007f}])[\p{Cc}\p{Cf}]/gu;
 const CLUSTER =
   /\p{Regional_Indicator}{2}|.(?:[\p{M}\p{Emoji_Modifier}\u{e0020}-\u{e007f}]|\u200c|\u200d\p{Extended_Pictographic}?)*/gsu;
 
