@@ -25,6 +25,9 @@ export const SEVERITY_COLOUR: Record<Severity, string> = {
   major: COLOUR.red,
 };
 
+/** Between facts that share a line. */
+export const SEPARATOR = '  ·  ';
+
 export interface TextStyle {
   size: number;
   /** The height of a line. */
@@ -49,6 +52,7 @@ export const TYPE = {
   body: style(9.75, 14, 'regular', COLOUR.ink),
   strong: style(9.75, 14, 'bold', COLOUR.ink),
   quiet: style(9.75, 14, 'regular', COLOUR.muted),
+  price: style(12, 14, 'bold', COLOUR.ink),
   cell: style(9, 12.5, 'regular', COLOUR.ink),
   strongCell: style(9, 12.5, 'bold', COLOUR.ink),
   label: style(8, 12, 'bold', COLOUR.muted),

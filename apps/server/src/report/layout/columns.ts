@@ -6,9 +6,10 @@ export interface Column {
 }
 
 /** Columns up to this tall are never parted by a page break. */
-const SHORT = 130;
+const SHORT = 260;
 
-function slice(columns: readonly Column[]): Strip {
+/** Columns as one strip, however tall. */
+export function abreast(columns: readonly Column[]): Strip {
   return {
     height: Math.max(0, ...columns.map(({ strips }) => heightOf(strips))),
     draw: (sheet, left, y) => columns.forEach(({ x, strips }) => drawAll(strips, sheet, left + x, y)),
@@ -20,11 +21,11 @@ function slice(columns: readonly Column[]): Strip {
  * each column's words in order. Tall ones are paired line by line, and can run over pages.
  */
 export function sideBySide(columns: readonly Column[]): Strip[] {
-  const whole = slice(columns);
+  const whole = abreast(columns);
   if (whole.height <= SHORT) return whole.height > 0 ? [whole] : [];
   const rows = Math.max(...columns.map(({ strips }) => strips.length));
   return Array.from({ length: rows }, (_, row) => ({
-    ...slice(columns.map(({ x, strips }) => ({ x, strips: strips.slice(row, row + 1) }))),
+    ...abreast(columns.map(({ x, strips }) => ({ x, strips: strips.slice(row, row + 1) }))),
     keepWithNext: columns.some(({ strips }) => strips[row]?.keepWithNext),
   }));
 }

@@ -30,10 +30,17 @@ export const bond = (height: number): Strip => ({ height, keepWithNext: true });
 export const withNext = (strips: readonly Strip[]): Strip[] =>
   strips.map((strip) => ({ ...strip, keepWithNext: true }));
 
-/** Keeps strips on one page, unless they are taller than `upTo`. */
-export function together(strips: Strip[], upTo = Infinity): Strip[] {
-  return heightOf(strips) > upTo ? strips : [...withNext(strips.slice(0, -1)), ...strips.slice(-1)];
-}
+/** Keeps strips on one page. */
+export const together = (strips: readonly Strip[]): Strip[] => [
+  ...withNext(strips.slice(0, -1)),
+  ...strips.slice(-1),
+];
+
+/** Keeps the last strip with what follows. */
+export const leadingOn = (strips: readonly Strip[]): Strip[] => [
+  ...strips.slice(0, -1),
+  ...withNext(strips.slice(-1)),
+];
 
 export const remindedBy = (reminder: Strip[], strips: readonly Strip[]): Strip[] =>
   strips.map((strip) => ({ ...strip, reminder }));
@@ -61,10 +68,10 @@ export function backed(
   });
 }
 
+/** Space above and below. Unlike a gap, the space above is kept at the top of a page. */
 export const padded = (strips: readonly Strip[], space: number): Strip[] => [
-  bond(space),
-  ...strips.slice(0, -1),
-  ...withNext(strips.slice(-1)),
+  { ...bond(space), draw: () => undefined },
+  ...leadingOn(strips),
   gap(space),
 ];
 

@@ -1,7 +1,7 @@
 import { COLOUR, CONTENT_WIDTH, TYPE, type TextStyle } from '../theme';
 import { sideBySide } from './columns';
 import { paragraph } from './paragraph';
-import { backed, padded, rule, together, withNext, type Strip } from './strip';
+import { backed, leadingOn, padded, rule, together, withNext, type Strip } from './strip';
 
 export interface TableColumn {
   title: string;
@@ -37,10 +37,7 @@ export function tableOf(columns: readonly TableColumn[]): Table {
   const titles = columns.map(({ title }) => title);
   return {
     header: withNext(shaded(line(titles, { ...TYPE.label, colour: COLOUR.paper }), COLOUR.green)),
-    row: (cells, style = TYPE.cell) => {
-      const strips = line(cells, style);
-      return [...strips.slice(0, -1), ...withNext(strips.slice(-1)), rule(CONTENT_WIDTH, COLOUR.rule)];
-    },
+    row: (cells, style = TYPE.cell) => [...leadingOn(line(cells, style)), rule(CONTENT_WIDTH, COLOUR.rule)],
   };
 }
 

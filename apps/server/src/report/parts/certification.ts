@@ -1,7 +1,7 @@
 import { fitInside, formatDay } from '@termite/domain';
 import { sideBySide } from '../layout/columns';
 import { field, paragraph, recorded } from '../layout/paragraph';
-import { bond, remindedBy, rule, together, withNext, type Strip } from '../layout/strip';
+import { bond, leadingOn, remindedBy, rule, together, withNext, type Strip } from '../layout/strip';
 import { COLOUR, CONTENT_WIDTH, TYPE } from '../theme';
 import { continued, heading } from './heading';
 import { licenceLine } from './opening';
@@ -38,10 +38,9 @@ export function certificationStrips(report: Report): Strip[] {
     { x: DATE.x, strips: [...line(DATE.width), ...date] },
   ]);
   return [
-    ...heading('Certification'),
+    ...withNext(heading('Certification')),
     ...remindedBy(continued('Certification'), [
-      ...statement.slice(0, -1),
-      ...withNext(statement.slice(-1)),
+      ...leadingOn(statement),
       ...together([bond(8), signatureStrip(report), ...signed]),
     ]),
   ];

@@ -1,13 +1,16 @@
 import { costOf, formatCost, TERMS } from '@termite/domain';
 import { sideBySide } from '../layout/columns';
 import { paragraph } from '../layout/paragraph';
-import { bond, remindedBy, withNext, type Strip } from '../layout/strip';
+import { bond, heightOf, leadingOn, remindedBy, together, withNext, type Strip } from '../layout/strip';
 import { bandRow, tableOf } from '../layout/table';
 import { COLOUR, CONTENT_WIDTH, TYPE } from '../theme';
-import { titleOf } from './finding';
+import { titleOf } from './findingHead';
 import { heading } from './heading';
 import type { Report } from './report';
 import { inSection, sectionsUsed, subtotalOf, TOTALS_WIDTH, totalsStrips, unpricedNote } from './totals';
+
+/** A table no taller than this is not split, and leaves its page room for the signature. */
+const KEPT_WHOLE = 440;
 
 export function costStrips(report: Report): Strip[] {
   const { findings } = report;
@@ -44,14 +47,14 @@ export function costStrips(report: Report): Strip[] {
     { ...TYPE.note, colour: COLOUR.amber },
     CONTENT_WIDTH - TOTALS_WIDTH,
   );
-  return [
-    ...heading('Costs'),
+  const strips = [
     ...table.header,
-    ...remindedBy(table.header, [...sections.slice(0, -1), ...withNext(sections.slice(-1))]),
+    ...remindedBy(table.header, leadingOn(sections)),
     bond(4),
     ...sideBySide([
       { x: 6, strips: [bond(2), ...note] },
       { x: 0, strips: totalsStrips(report) },
     ]),
   ];
+  return [...heading('Costs'), ...(heightOf(strips) <= KEPT_WHOLE ? together(strips) : strips)];
 }

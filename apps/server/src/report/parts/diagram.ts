@@ -1,19 +1,11 @@
-import {
-  DIAGRAM,
-  fitInside,
-  gridPath,
-  isBlank,
-  outlinePath,
-  pinCentre,
-  type ReportFinding,
-} from '@termite/domain';
+import { DIAGRAM, fitInside, gridPath, outlinePath, pinCentre, type ReportFinding } from '@termite/domain';
 import { evenly, indented } from '../layout/columns';
 import { paragraph } from '../layout/paragraph';
 import { adorned, bond, gap, remindedBy, type Strip } from '../layout/strip';
 import type { Sheet } from '../pdf/sheet';
 import { COLOUR, CONTENT_WIDTH, TYPE } from '../theme';
 import { drawLabels, drawPin, frame, strokePath, within } from './drawing';
-import { titleOf } from './finding';
+import { titleOf } from './findingHead';
 import { continued, heading } from './heading';
 import type { Report } from './report';
 
@@ -50,7 +42,7 @@ function keyEntry(finding: ReportFinding | undefined, width: number): Strip[] {
   if (!finding) return [];
   const text = [
     ...paragraph(titleOf(finding), TYPE.cell, width - KEY.indent),
-    ...paragraph(isBlank(finding.location) ? '' : finding.location, TYPE.note, width - KEY.indent),
+    ...paragraph(finding.location, TYPE.note, width - KEY.indent),
   ];
   return adorned(indented(text, KEY.indent), (sheet, x, y) =>
     drawPin(sheet, finding.number, x + KEY.radius, y + TYPE.cell.leading / 2, KEY.radius),

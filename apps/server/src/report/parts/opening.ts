@@ -2,19 +2,27 @@ import { fitInside, formatAddress, formatDayAndTime, isBlank, TERMS } from '@ter
 import { evenly, indented, sideBySide } from '../layout/columns';
 import { field, paragraph } from '../layout/paragraph';
 import { adorned, gap, heightOf, rule, together, type Strip } from '../layout/strip';
-import { alignedRight, COLOUR, CONTENT_WIDTH, TYPE } from '../theme';
+import { printable } from '../text/clean';
+import { alignedRight, COLOUR, CONTENT_WIDTH, SEPARATOR, TYPE } from '../theme';
 import { REPORT_TITLE, type Report } from './report';
 
 const LOGO = { width: 140, height: 58, gutter: 14 };
 const NUMBER_WIDTH = 100;
+const ADDRESS_LINES = 8;
 
 export const licenceLine = (licenceNo: string): string =>
   isBlank(licenceNo) ? '' : `License no. ${licenceNo}`;
 
+/** An address of very many lines is run together, or it would fill the first page. */
+function compact(addressBlock: string): string {
+  const lines = printable(addressBlock).split(/\n+/);
+  return lines.length > ADDRESS_LINES ? lines.join(SEPARATOR) : addressBlock;
+}
+
 function letterheadStrips({ letterhead, sourceOf }: Report): Strip[] {
   const details = (width: number): Strip[] => [
     ...paragraph(letterhead.companyName, TYPE.company, width),
-    ...paragraph(letterhead.addressBlock, TYPE.note, width),
+    ...paragraph(compact(letterhead.addressBlock), TYPE.note, width),
     ...paragraph(licenceLine(letterhead.licenceNo), TYPE.note, width),
   ];
   if (!letterhead.logo) return details(CONTENT_WIDTH);

@@ -9,10 +9,16 @@ import { drawLabels, frame, strokePath, within } from './drawing';
 
 const GUTTER = 10;
 /** A row holds two photos on their side, or three upright. */
-const ROW = { least: 160, usual: 190, upright: 215 };
+const ROW = { least: 160, usual: 190, upright: 220 };
 /** However thin a photo is, its cell is wide enough for a caption. */
 const THINNEST_CELL = 0.62;
 const HALO = 1.6;
+
+export interface PhotoRow {
+  strips: Strip[];
+  /** The room left beside the photos. */
+  spare: Omit<Box, 'y'>;
+}
 
 interface Cell {
   photo: ReportPhoto;
@@ -46,7 +52,7 @@ function drawPhoto(sheet: Sheet, { photo: { marks }, source }: Cell, box: Box): 
   });
 }
 
-function rowStrips(row: readonly Cell[]): Strip[] {
+function photoRow(row: readonly Cell[]): PhotoRow {
   const height = Math.min(heightToFill(row), row.some(({ ratio }) => ratio < 1) ? ROW.upright : ROW.usual);
   let next = 0;
   const placed = row.map((cell) => {
@@ -66,14 +72,16 @@ function rowStrips(row: readonly Cell[]): Strip[] {
     x,
     strips: paragraph(cell.photo.caption, TYPE.note, width),
   }));
-  return [bond(8), pictures, bond(2), ...sideBySide(captions), gap(0)];
+  const spare = { x: next, width: CONTENT_WIDTH - next, height };
+  const under = sideBySide(captions);
+  return { strips: [pictures, ...(under.length > 0 ? [bond(2), ...under] : [gap(2)])], spare };
 }
 
 /** Photos in their order, whole, with their marks and captions. */
-export function photoStrips(photos: readonly ReportPhoto[], sourceOf: SourceOf): Strip[][] {
+export function photoRows(photos: readonly ReportPhoto[], sourceOf: SourceOf): PhotoRow[] {
   const cells = photos.map((photo) => {
     const source = sourceOf(photo);
     return { photo, source, ratio: Math.max(THINNEST_CELL, source.width / source.height) };
   });
-  return rowsOf(cells).map(rowStrips);
+  return rowsOf(cells).map(photoRow);
 }

@@ -2,11 +2,11 @@ import { isBlank, TERMS, type ReportFinding } from '@termite/domain';
 import { sideBySide } from '../layout/columns';
 import { paragraph } from '../layout/paragraph';
 import { bond, remindedBy, together, withNext, type Strip } from '../layout/strip';
-import { tableOf } from '../layout/table';
+import { tableOf, type TableColumn } from '../layout/table';
 import { textWidth } from '../text/runs';
 import { COLOUR, CONTENT_WIDTH, TYPE } from '../theme';
 import { heading } from './heading';
-import { panel, PANEL_WIDTH } from './panel';
+import { panel } from './panel';
 import type { Report } from './report';
 import {
   inSection,
@@ -21,25 +21,31 @@ import {
 function nothingFound(): Strip[] {
   const text = 'The inspector recorded no findings in the areas inspected, so no work or cost is listed.';
   return together(
-    panel([...paragraph('No findings', TYPE.lead, PANEL_WIDTH), ...paragraph(text, TYPE.body, PANEL_WIDTH)]),
+    panel(CONTENT_WIDTH, (width) => [
+      ...paragraph('No findings', TYPE.lead, width),
+      ...paragraph(text, TYPE.body, width),
+    ]),
   );
+}
+
+/** A column wide enough for its title and its longest amount. */
+function figures(title: string, longest: string): TableColumn {
+  const width = Math.max(48, textWidth(title, TYPE.label), textWidth(longest, TYPE.strongCell)) + 24;
+  return { title, width, align: 'right' };
 }
 
 function countsTable(report: Report): Strip[] {
   const { findings } = report;
   const sections = sectionsUsed(findings);
-  const table = tableOf([
-    { title: 'Findings by category' },
-    ...sections.map((section) => {
-      const title = TERMS.section[section];
-      return { title, width: Math.max(84, textWidth(title, TYPE.label) + 14), align: 'right' as const };
-    }),
-    { title: 'Cost', width: 92, align: 'right' },
-  ]);
   const bySection = (some: ReportFinding[], describe: (some: ReportFinding[]) => string): string[] =>
     sections.map((section) => describe(inSection(some, section)));
   const count = ({ length }: ReportFinding[]): string => (length > 0 ? String(length) : NOTHING);
   const cost = (some: ReportFinding[]): string => subtotalOf(some, findings);
+  const table = tableOf([
+    { title: 'Findings by category' },
+    ...sections.map((section) => figures(TERMS.section[section], cost(inSection(findings, section)))),
+    figures('Cost', cost(findings)),
+  ]);
 
   const rows = [...new Set(findings.map(({ categoryName }) => categoryName))].flatMap((name) => {
     const some = findings.filter(({ categoryName }) => categoryName === name);
