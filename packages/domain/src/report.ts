@@ -1,12 +1,17 @@
 import { uniqueRecipients } from './input/email';
 import { isBlank } from './input/text';
-import type { Appointment, ReportContent } from './records';
+import type { Appointment, LetterheadText, ReportContent } from './records';
 
 export const CHECKLIST = ['building', 'findings', 'diagram', 'letterhead'] as const;
 export type ChecklistItem = (typeof CHECKLIST)[number];
 
+type Checked = Pick<ReportContent, 'building' | 'noFindingsConfirmed' | 'diagram'> & {
+  findings: readonly unknown[];
+  letterhead: LetterheadText;
+};
+
 /** The checklist items that still block Submit. */
-export function unmetChecklistItems(content: ReportContent): ChecklistItem[] {
+export function unmetChecklistItems(content: Checked): ChecklistItem[] {
   const { building, findings, noFindingsConfirmed, diagram, letterhead } = content;
   const { companyName, licenceNo, addressBlock, footerText } = letterhead;
   const met: Record<ChecklistItem, boolean> = {
