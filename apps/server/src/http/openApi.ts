@@ -6,10 +6,12 @@ import { z } from 'zod';
 
 export const REFUSALS = { default: errorBodySchema.describe('A refusal') };
 
-/** Describes a body that is raw bytes. The bytes are streamed, so the schema accepts anything. */
+/** Raw bytes are streamed and not validated, so this accepts anything. */
+export const BYTES = z.any().meta({ type: 'string', format: 'binary' });
+
+/** Describes an answer that is a file. */
 export function bytesOf(...mediaTypes: string[]): { content: Record<string, { schema: z.ZodType }> } {
-  const schema = z.any().meta({ type: 'string', format: 'binary' });
-  return { content: Object.fromEntries(mediaTypes.map((mediaType) => [mediaType, { schema }])) };
+  return { content: Object.fromEntries(mediaTypes.map((mediaType) => [mediaType, { schema: BYTES }])) };
 }
 
 /** Serves a description of the routes that are registered after it. */

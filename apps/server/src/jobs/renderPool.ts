@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, getPriority, setPriority } from 'node:os';
 import pLimit from 'p-limit';
 import { MINUTE } from '../time';
 import type { Renderer, RenderOrder, RenderResult } from './renderer';
@@ -51,6 +52,8 @@ export class RenderPool implements Renderer {
 
   private spawn(): ChildProcess {
     const worker = fork(this.workerPath, { execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    // Answering phones comes first. Set at once, so that the threads it goes on to start inherit it.
+    if (worker.pid) setPriority(worker.pid, Math.min(getPriority() + 5, constants.priority.PRIORITY_LOW));
     const retire = (): void => {
       this.alive.delete(worker);
       worker.kill('SIGKILL');

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 import { LIMITS } from '@termite/domain';
 import { Refusal } from '../refusal';
 
@@ -25,18 +24,19 @@ export function checkUploadSize(bytes: number): void {
 export async function receive(body: Readable, path: string): Promise<Received> {
   const hash = createHash('sha256');
   let [head, bytes] = [Buffer.alloc(0), 0];
-
-  async function* measured(): AsyncGenerator<Buffer> {
+  const file = await open(path, 'wx');
+  try {
     // Destroying the request would drop the connection before the phone hears why.
     for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
       if (bytes < HEAD_BYTES) head = Buffer.concat([head, chunk.subarray(0, HEAD_BYTES - bytes)]);
       bytes += chunk.length;
       checkUploadSize(bytes);
       hash.update(chunk);
-      yield chunk;
+      await file.appendFile(chunk);
     }
+  } finally {
+    body.resume();
+    await file.close();
   }
-
-  await pipeline(measured, createWriteStream(path)).finally(() => body.resume());
   return { digest: hash.digest('hex'), head };
 }

@@ -2,7 +2,7 @@ import { idSchema, uploadAnswerSchema } from '@termite/domain';
 import { z } from 'zod';
 import { findPicture, storePicture } from '../../pictures/pictures';
 import { checkUploadSize } from '../../pictures/receive';
-import { bytesOf, REFUSALS } from '../openApi';
+import { BYTES, bytesOf, REFUSALS } from '../openApi';
 import { sendStored } from '../sendStored';
 import type { Routes } from '../types';
 
@@ -18,7 +18,8 @@ export const pictureRoutes: Routes = async (app, { context, jobs }) => {
     schema: {
       summary: 'Upload a photo, diagram background, logo or signature',
       querystring: byId,
-      body: bytesOf(RAW),
+      consumes: [RAW],
+      body: BYTES,
       response: { 200: uploadAnswerSchema, ...REFUSALS },
     },
     handler: async ({ account, query: { id }, headers, raw }) => {
