@@ -1,4 +1,5 @@
-import { writeFile } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
 import { formatAddress, pictureIds, reportNumber, type ReportContent } from '@termite/domain';
 import PDFDocument from 'pdfkit';
 import { drawAll } from './layout/strip';
@@ -66,6 +67,6 @@ export async function renderReport(job: ReportJob): Promise<{ bytes: number; pag
   const bytes = doc.readableLength;
   if (bytes > MAILBOX.most)
     throw new Error('The text and drawings alone make this report too large to e-mail');
-  await writeFile(outputPath, doc);
+  await pipeline(doc, createWriteStream(outputPath, { highWaterMark: MAILBOX.most }));
   return { bytes, pages: pages.length };
 }

@@ -12,8 +12,14 @@ export function within({ doc }: Sheet, { x, y, width, height }: Box, draw: () =>
   doc.restore();
 }
 
+/** Strokes the domain's path data, which is all moves and lines. `doc.path` would keep a buffer for every point. */
 export function strokePath({ doc }: Sheet, path: string, width: number, colour: string): void {
-  if (path !== '') doc.path(path).lineWidth(width).stroke(colour);
+  if (path === '') return;
+  doc.lineWidth(width).strokeColor(colour);
+  doc.addContent(
+    path.replace(/([ML])([^ML]+)/g, (_, step: string, point: string) => `${point} ${step.toLowerCase()} `),
+  );
+  doc.stroke();
 }
 
 export function frame({ doc }: Sheet, { x, y, width, height }: Box): void {

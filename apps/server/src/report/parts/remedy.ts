@@ -1,11 +1,13 @@
 import { formatCost, type Cost, type Size } from '@termite/domain';
-import { abreast, sideBySide } from '../layout/columns';
+import { sideBySide } from '../layout/columns';
 import { field, paragraph } from '../layout/paragraph';
-import { gap, heightOf, type Strip } from '../layout/strip';
+import { gap, heightOf, leadingOn, together, type Strip } from '../layout/strip';
 import { alignedRight, CONTENT_WIDTH, TYPE } from '../theme';
 import { panel, PANEL_PADDING } from './panel';
 
+const LABEL = 'Recommendation';
 const COST = { width: 112, gutter: 14 };
+const TALLEST_BESIDE_COST = 100;
 const NARROWEST = 180;
 
 function costLines(cost: Cost, width: number): Strip[] {
@@ -15,23 +17,24 @@ function costLines(cost: Cost, width: number): Strip[] {
   ];
 }
 
-/** The recommendation and its cost, across the page. It can run over pages. */
+/** The recommendation and its cost, across the page. A long one has its cost at the end, and can run over pages. */
 export function remedyBelow(recommendation: string, cost: Cost): Strip[] {
-  // With no height of its own, the cost hangs beside the first lines without coming between them in a search.
-  const hanging = { ...abreast([{ x: 0, strips: costLines(cost, COST.width) }]), height: 0 };
-  return panel(CONTENT_WIDTH, (width) =>
-    sideBySide([
-      { x: 0, strips: field('Recommendation', recommendation, width - COST.width - COST.gutter) },
-      { x: width - COST.width, strips: [hanging] },
-    ]),
-  );
+  return panel(CONTENT_WIDTH, (width) => {
+    const words = field(LABEL, recommendation, width - COST.width - COST.gutter);
+    if (heightOf(words) > TALLEST_BESIDE_COST)
+      return [...leadingOn(field(LABEL, recommendation, width)), ...together(costLines(cost, width))];
+    return sideBySide([
+      { x: 0, strips: words },
+      { x: width - COST.width, strips: costLines(cost, COST.width) },
+    ]);
+  });
 }
 
 /** The same, filling the room beside a photo, or null if it does not fit there. */
 export function remedyBeside(recommendation: string, cost: Cost, room: Size): Strip[] | null {
   if (room.width < NARROWEST) return null;
   const strips = panel(room.width, (width) => {
-    const [words, price] = [field('Recommendation', recommendation, width), costLines(cost, width)];
+    const [words, price] = [field(LABEL, recommendation, width), costLines(cost, width)];
     const slack = room.height - 2 * PANEL_PADDING - heightOf([...words, ...price]);
     return [...words, gap(Math.max(0, slack)), ...price];
   });

@@ -30,7 +30,7 @@ function nothingFound(): Strip[] {
 
 /** A column wide enough for its title and its longest amount. */
 function figures(title: string, longest: string): TableColumn {
-  const width = Math.max(48, textWidth(title, TYPE.label), textWidth(longest, TYPE.strongCell)) + 24;
+  const width = Math.max(56, textWidth(title, TYPE.label), textWidth(longest, TYPE.strongCell)) + 16;
   return { title, width, align: 'right' };
 }
 

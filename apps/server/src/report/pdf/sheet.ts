@@ -4,7 +4,7 @@ import type { Source } from '../pictures/source';
 import { onOneLine } from '../text/clean';
 import { runsOf, runWidth, type Direction } from '../text/runs';
 import type { TextStyle } from '../theme';
-import { embeddable, RIGHT_TO_LEFT } from './fonts';
+import { showText } from './showText';
 
 export interface Box extends Size {
   x: number;
@@ -29,10 +29,8 @@ export class Sheet {
     const width = widths.reduce((sum, each) => sum + each, 0);
     let left = x - (style.align ? { centre: width / 2, right: width }[style.align] : 0);
     this.doc.fillColor(style.colour);
-    runs.forEach(({ face, text, rightToLeft }, index) => {
-      const features = rightToLeft ? RIGHT_TO_LEFT : undefined;
-      this.doc.font(embeddable(face), style.size);
-      this.doc.text(text, left, baseline, { lineBreak: false, baseline: 'alphabetic', features });
+    runs.forEach((run, index) => {
+      showText(this.doc, run, style.size, left, baseline);
       left += widths[index] ?? 0;
     });
   }

@@ -21,8 +21,8 @@ export class Album {
     );
   }
 
-  async keepAsStored(sources: readonly Source[]): Promise<void> {
-    await inTurns(sources, async (source) => this.renditions.set(source, await asStored(source)));
+  keepAsStored(sources: readonly Source[]): void {
+    for (const source of sources) this.renditions.set(source, asStored(source));
   }
 
   /** Encodes those that are not at this size already. */
@@ -41,10 +41,11 @@ export class Album {
       const heaviestFirst = [...this.renditions]
         .filter(([, rendition]) => longEdge(rendition) > smallestEdge)
         .sort(([, a], [, b]) => b.jpeg.length - a.jpeg.length);
-      if (heaviestFirst.length === 0) return;
+      const heaviest = heaviestFirst[0]?.[1].jpeg.length;
+      if (heaviest === undefined) return;
       const edges = new Map<Source, number>();
       for (const [source, rendition] of heaviestFirst) {
-        if (excess <= 0) break;
+        if (excess <= 0 || rendition.jpeg.length < heaviest / 2) break;
         edges.set(source, Math.max(smallestEdge, Math.floor(longEdge(rendition) * STEP.scale)));
         excess -= rendition.jpeg.length * STEP.saving;
       }

@@ -19,7 +19,7 @@ const GROWTH = 1.8;
 /** Only a first guess, which the sample corrects. */
 const TYPICAL = { edge: 1024, bytes: 80_000 };
 /** The share of the budget to aim at, and the least that is worth no second try. */
-const FILL = { wanted: 0.97, sample: 0.9, whole: 0.8 };
+const FILL = { wanted: 0.98, sample: 0.94, whole: 0.8 };
 
 /** The long edge at which photos that weigh `bytes` at `edge` would fill the budget. */
 function edgeToFill({ aim, most }: Budget, edge: number, bytes: number): number {
@@ -57,7 +57,7 @@ async function resizeToFill(album: Album, photos: readonly Source[], budget: Bud
 export async function fitPhotos(photos: readonly Source[], budget: Budget): Promise<Album> {
   const album = new Album('photo');
   if (photos.reduce((sum, { bytes }) => sum + bytes, 0) <= Math.max(0, budget.aim)) {
-    await album.keepAsStored(photos.filter(({ readyAsStored }) => readyAsStored));
+    album.keepAsStored(photos.filter(({ readyAsStored }) => readyAsStored));
     await album.resize(photos, () => STORED_PHOTO.longEdge);
   } else await resizeToFill(album, photos, budget);
   await album.trim(budget.aim, LEGIBLE_EDGE);

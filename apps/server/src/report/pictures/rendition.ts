@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import type { Size } from '@termite/domain';
 import type { JpegOptions } from 'sharp';
 import { COLOUR } from '../theme';
@@ -19,8 +19,8 @@ export type Finish = keyof typeof FINISH;
 
 export const longEdge = ({ width, height }: Size): number => Math.max(width, height);
 
-export async function asStored({ path, width, height }: Source): Promise<Rendition> {
-  return { width, height, jpeg: await readFile(path) };
+export function asStored({ path, width, height }: Source): Rendition {
+  return { width, height, jpeg: readFileSync(path) };
 }
 
 /** At most `edge` pixels long, never enlarged, with anything transparent turned to paper. */

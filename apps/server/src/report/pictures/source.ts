@@ -1,4 +1,4 @@
-import { stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
 import { STORED_PHOTO, pictureIds, type Picture, type ReportContent, type Size } from '@termite/domain';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { inTurns } from './inTurns';
@@ -12,6 +12,9 @@ export interface Source extends Size {
 }
 
 export type SourceOf = (picture: Picture) => Source;
+
+/** A header is read in less time than it takes to hand the next one to a thread. */
+const HEADERS_AT_ONCE = 16;
 
 export const openPicture = (path: string): Sharp => sharp(path, { failOn: 'truncated' });
 
@@ -29,7 +32,8 @@ function isReadyAsStored({ format, channels, width, height, icc, exif, xmp, iptc
 }
 
 export async function readSource(path: string): Promise<Source> {
-  const [metadata, { size }] = await Promise.all([openPicture(path).metadata(), stat(path)]);
+  const metadata = await openPicture(path).metadata();
+  const { size } = statSync(path);
   return { ...metadata.autoOrient, path, bytes: size, readyAsStored: isReadyAsStored(metadata) };
 }
 
@@ -38,6 +42,7 @@ export async function readSources(content: ReportContent, pathOf: (id: string) =
   const entries = await inTurns(
     pictureIds(content),
     async (id) => [id, await readSource(pathOf(id))] as const,
+    HEADERS_AT_ONCE,
   );
   const sources = new Map(entries);
   return ({ id }) => {

@@ -49,6 +49,7 @@ function load(file: string): Face {
 }
 
 export const mainFace = (weight: Weight): Face => load(FILES.sans[weight]);
+export const rightToLeftFace = (weight: Weight): Face => load(FILES.symbols[weight]);
 
 /** The first face that has all of a cluster: a character with the marks or emoji joined to it. */
 export function faceFor(cluster: string, weight: Weight): Face {

@@ -1,7 +1,7 @@
 import bidiFactory from 'bidi-js';
 import { clustersOf } from './clean';
-import { faceFor, mainFace, type Face, type Weight } from './faces';
-import { shape } from './shape';
+import { faceFor, mainFace, rightToLeftFace, type Face, type Weight } from './faces';
+import { advanceOf } from './shape';
 
 export type Direction = 'ltr' | 'rtl';
 
@@ -10,6 +10,11 @@ export interface Run {
   face: Face;
   text: string;
   rightToLeft: boolean;
+}
+
+interface Sized {
+  weight: Weight;
+  size: number;
 }
 
 const bidi = bidiFactory();
@@ -34,8 +39,9 @@ export function runsOf(line: string, weight: Weight, direction: Direction = 'ltr
     const level = embedding?.levels[start] ?? 0;
     const rightToLeft = level % 2 === 1;
     const text = (rightToLeft && bidi.getMirroredCharacter(cluster)) || cluster;
-    const face = faceFor(text, weight);
     const last = runs.at(-1);
+    // Viewers read a right-to-left phrase back in order only if its spaces are in the same font.
+    const face = rightToLeft && text === ' ' ? rightToLeftFace(weight) : faceFor(text, weight);
     if (last?.face === face && last.level === level) last.text += text;
     else runs.push({ face, text, rightToLeft, level, start });
     start += cluster.length;
@@ -47,9 +53,15 @@ export function runsOf(line: string, weight: Weight, direction: Direction = 'ltr
 
 /** In ems: multiply by the font size. */
 export function runWidth({ face, text, rightToLeft }: Run): number {
-  return shape(face, text, rightToLeft).advanceWidth / face.font.unitsPerEm;
+  return advanceOf(face, text, rightToLeft) / face.font.unitsPerEm;
 }
 
-export function textWidth(text: string, { weight, size }: { weight: Weight; size: number }): number {
+export function textWidth(text: string, { weight, size }: Sized): number {
   return runsOf(text, weight).reduce((sum, run) => sum + runWidth(run), 0) * size;
+}
+
+/** The widest that a space in this paragraph can be. */
+export function spaceWidth(paragraph: string, { weight, size }: Sized): number {
+  const face = RIGHT_TO_LEFT.test(paragraph) ? rightToLeftFace(weight) : mainFace(weight);
+  return runWidth({ face, text: ' ', rightToLeft: false }) * size;
 }

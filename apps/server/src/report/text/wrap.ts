@@ -1,7 +1,7 @@
 import { LineBreaker } from 'linebreak';
 import type { TextStyle } from '../theme';
 import { clustersOf, printable } from './clean';
-import { directionOf, textWidth, type Direction } from './runs';
+import { directionOf, spaceWidth, textWidth, type Direction } from './runs';
 
 export interface Line {
   text: string;
@@ -19,7 +19,7 @@ function* piecesOf(paragraph: string): Generator<string> {
 }
 
 function wrapParagraph(paragraph: string, style: TextStyle, width: number): string[] {
-  const space = textWidth(' ', style);
+  const space = spaceWidth(paragraph, style);
   const lines: string[] = [];
   let [line, used] = ['', 0];
   const add = (text: string, inkWidth: number): void => {
