@@ -89,6 +89,17 @@ export function createDatabase(connection: Connection): Database {
   const listeners = new Set<(commit: { quiet: boolean }) => void>();
   let waiting: { mergeKey?: string; work: Work<unknown>; result: Promise<unknown> } | null = null;
 
+  function announce(commit: { quiet: boolean }): void {
+    for (const listener of listeners) {
+      try {
+        listener(commit);
+      } catch (error) {
+        // The write is on disk. Told that it failed, its caller would delete files that the new rows point at.
+        console.error(error);
+      }
+    }
+  }
+
   function write<T>(work: Work<T>, { mergeKey, quiet = false }: WriteOptions = {}): Promise<T> {
     if (mergeKey !== undefined && waiting?.mergeKey === mergeKey) {
       waiting.work = work;
@@ -100,7 +111,7 @@ export function createDatabase(connection: Connection): Database {
       result: inTurn(async (): Promise<T> => {
         if (waiting === entry) waiting = null;
         const result = await inTransaction(connection, () => entry.work(sql));
-        listeners.forEach((listener) => listener({ quiet }));
+        announce({ quiet });
         return result;
       }),
     };

@@ -60,7 +60,10 @@ export function queuedDeliveries(recipients: readonly string[]): Delivery[] {
   return recipients.map((recipient) => ({ recipient, state: 'queued', error: null }));
 }
 
-/** Updates the report's state for these recipients, and forgets `replaced`, an address that was corrected. */
+/**
+ * Updates the report's state for these recipients. Only a correction, which names the `replaced` address,
+ * changes who they are: the server goes on reporting a corrected address to the send that named it.
+ */
 export async function recordReportDeliveries(
   sql: Sql,
   inspectionId: string,
@@ -74,8 +77,11 @@ export async function recordReportDeliveries(
   const known = (JSON.parse(row?.deliveries ?? '[]') as Delivery[]).filter(
     ({ recipient }) => recipient !== replaced,
   );
+  const wanted = news.filter(
+    ({ recipient }) => replaced !== undefined || known.some((each) => each.recipient === recipient),
+  );
   const deliveries = [
-    ...new Map([...known, ...news].map((delivery) => [delivery.recipient, delivery])).values(),
+    ...new Map([...known, ...wanted].map((delivery) => [delivery.recipient, delivery])).values(),
   ];
   await sql.update(
     'reports',

@@ -1,4 +1,4 @@
-import { LIMITS, type Point, type Shape } from '@termite/domain';
+import { LIMITS, shapeSchema, type Point, type Shape } from '@termite/domain';
 import type { Sql } from '../database/database';
 import { found, Refusal, type Context } from './context';
 import { changeFinding, changeInspection } from './lock';
@@ -26,9 +26,25 @@ export function loadDiagram(ctx: Context, inspectionId: string): Promise<Diagram
   return ctx.db.read((sql) => readDiagram(sql, inspectionId));
 }
 
-export function saveStrokes(ctx: Context, inspectionId: string, strokes: readonly Shape[]): Promise<void> {
+const soundStrokes = new WeakSet<Shape>();
+
+/** A stored stroke that the report cannot take would block Submit. Each is checked once, since every save brings them all. */
+function checkStrokes(strokes: readonly Shape[]): void {
+  if (strokes.length > LIMITS.strokes) throw new Refusal('strokeLimit');
+  for (const stroke of strokes.filter((each) => !soundStrokes.has(each))) {
+    shapeSchema.parse(stroke);
+    soundStrokes.add(stroke);
+  }
+}
+
+export async function saveStrokes(
+  ctx: Context,
+  inspectionId: string,
+  strokes: readonly Shape[],
+): Promise<void> {
+  // Before it joins the queue, where it could take the place of a sound save that is still waiting.
+  checkStrokes(strokes);
   const save = async (sql: Sql): Promise<void> => {
-    if (strokes.length > LIMITS.strokes) throw new Refusal('strokeLimit');
     await changeInspection(sql, ctx, inspectionId);
     await sql.update('diagrams', { strokesJson: JSON.stringify(strokes) }, { inspectionId });
   };

@@ -25,8 +25,9 @@ export async function readFindings(sql: Sql, inspectionId: string): Promise<Find
     `SELECT f.id, number, categoryId, title, location, severity, section, recommendation,
        costKind, costCents, costOverridden, listPriceCents, includedInId, x, y,
        (SELECT count(*) FROM photos WHERE findingId = f.id AND removed = 0) AS photoCount,
-       f.id IN (SELECT coalesce(findingId, recordId) FROM drafts LEFT JOIN photos ON id = recordId
-                WHERE removed IS NOT 1) AS hasDraft
+       EXISTS (SELECT 1 FROM drafts WHERE recordId = f.id) OR EXISTS (
+         SELECT 1 FROM photos p CROSS JOIN drafts ON recordId = p.id WHERE findingId = f.id AND p.removed = 0
+       ) AS hasDraft
      FROM findings f LEFT JOIN pins ON pins.findingId = f.id
      WHERE f.inspectionId = ? AND NOT f.removed ORDER BY creationOrder`,
     inspectionId,

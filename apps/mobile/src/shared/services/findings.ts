@@ -60,7 +60,8 @@ async function admitFinding(sql: Sql, ctx: Context, inspectionId: string): Promi
   return next;
 }
 
-async function defaultSection(sql: Sql, ctx: Context, categoryId: string): Promise<Section> {
+/** A category that may take another finding. */
+async function openCategory(sql: Sql, ctx: Context, categoryId: string): Promise<{ section: Section }> {
   const category = found(
     await sql.first<{ section: Section; archived: number }>(
       'SELECT section, archived FROM categories WHERE id = ? AND inspectorId = ?',
@@ -69,7 +70,7 @@ async function defaultSection(sql: Sql, ctx: Context, categoryId: string): Promi
     ),
   );
   if (category.archived) throw new Refusal('categoryArchived');
-  return category.section;
+  return category;
 }
 
 async function insertFinding(
@@ -96,7 +97,7 @@ export function addFinding(ctx: Context, inspectionId: string, categoryId: strin
   return ctx.db.write(async (sql) =>
     insertFinding(sql, ctx, inspectionId, {
       categoryId,
-      section: await defaultSection(sql, ctx, categoryId),
+      section: (await openCategory(sql, ctx, categoryId)).section,
     }),
   );
 }
@@ -105,12 +106,15 @@ export function addFinding(ctx: Context, inspectionId: string, categoryId: strin
 export function duplicateFinding(ctx: Context, id: string): Promise<string> {
   return ctx.db.write(async (sql) => {
     const inspectionId = await changeFinding(sql, ctx, id);
-    const copied = await sql.first<Columns>(
-      `SELECT categoryId, ${TEXT_COLUMNS}, costKind, costCents, costOverridden, includedInId, untouched
+    const copied = found(
+      await sql.first<Columns & { categoryId: string }>(
+        `SELECT categoryId, ${TEXT_COLUMNS}, costKind, costCents, costOverridden, includedInId, untouched
        FROM findings WHERE id = ?`,
-      id,
+        id,
+      ),
     );
-    return insertFinding(sql, ctx, inspectionId, found(copied));
+    await openCategory(sql, ctx, copied.categoryId);
+    return insertFinding(sql, ctx, inspectionId, copied);
   });
 }
 
@@ -140,7 +144,7 @@ export function moveFinding(ctx: Context, id: string, categoryId: string): Promi
          section = iif(section = (SELECT section FROM categories WHERE id = findings.categoryId), ?, section)
        WHERE id = ?`,
       categoryId,
-      await defaultSection(sql, ctx, categoryId),
+      (await openCategory(sql, ctx, categoryId)).section,
       id,
     );
     await followListPrices(sql, ctx, 'f.id', id);
@@ -178,10 +182,13 @@ export async function readRecentLocations(
   ctx: Context,
   exceptFindingId: string,
 ): Promise<string[]> {
-  // CROSS JOIN makes SQLite walk the findings from the newest and stop early, however many there are.
+  // CROSS JOIN makes SQLite walk back from the newest finding, and the rowid bound ends the walk
+  // even when the rest are another inspector's.
   const rows = await sql.all<{ location: string }>(
     `SELECT trim(location) AS location FROM findings f CROSS JOIN inspections i ON i.id = inspectionId
-     WHERE inspectorId = ? AND f.id <> ? AND trim(location) <> '' AND NOT removed ORDER BY f.rowid DESC LIMIT 30`,
+     WHERE inspectorId = ? AND f.id <> ? AND trim(location) <> '' AND NOT removed
+       AND f.rowid > (SELECT max(rowid) FROM findings) - 1000
+     ORDER BY f.rowid DESC LIMIT 30`,
     ctx.inspectorId,
     exceptFindingId,
   );

@@ -9,6 +9,8 @@ import {
   parsePaymentAmount,
   parsePaymentReference,
   PAYMENT_METHODS,
+  paymentSchema,
+  receiptRequestSchema,
   uniqueRecipients,
   type Delivery,
   type MailState,
@@ -56,7 +58,8 @@ export function readPayments(sql: Sql, inspectionId: string): Promise<Payment[]>
 /** The one write that the lock allows. After Submit the server's copy has to follow. */
 async function appendPayment(sql: Sql, ctx: Context, inspectionId: string, payment: Payment): Promise<void> {
   const locked = isLocked(await statusOf(sql, ctx, inspectionId));
-  await sql.insert('payments', { ...payment, inspectionId });
+  // A payment can never be removed, so one that the server refuses would block every later send.
+  await sql.insert('payments', { ...paymentSchema.parse(payment), inspectionId });
   if (locked) await enqueue(sql, ctx, { id: ctx.newId(), inspectionId, kind: 'sync', recipients: [] });
 }
 
@@ -104,12 +107,12 @@ export function sendReceipt(
     const payments = await readPayments(sql, inspectionId);
     standingPayment(payments, paymentId);
     const { totalCents } = (await readWorkspace(sql, ctx, inspectionId)).totals;
-    const request: ReceiptRequest = {
+    const request = receiptRequestSchema.parse({
       ...receipt,
       recipients,
       totalCents,
       balanceCents: balanceCents(totalCents, payments),
-    };
+    });
     const deliveries = JSON.stringify(queuedDeliveries(recipients));
     await sql.insert('receipts', { id, paymentId, request: JSON.stringify(request), deliveries });
     await enqueue(sql, ctx, { id, inspectionId, kind: 'receipt', recipients });

@@ -1,4 +1,4 @@
-import { LIMITS, textUpTo, type Shape } from '@termite/domain';
+import { LIMITS, shapeSchema, textUpTo, type Shape } from '@termite/domain';
 import type { Sql } from '../database/database';
 import { shifted } from '../utils/shifted';
 import { found, Refusal, type Context } from './context';
@@ -104,7 +104,7 @@ export function changeMarks(ctx: Context, id: string, change: (marks: Shape[]) =
     const row = found(await sql.first<{ marks: string }>('SELECT marks FROM photos WHERE id = ?', id));
     const marks = change(JSON.parse(row.marks) as Shape[]);
     if (marks.length > LIMITS.marksPerPhoto) throw new Refusal('markLimit');
-    await sql.update('photos', { marks: JSON.stringify(marks) }, { id });
+    await sql.update('photos', { marks: JSON.stringify(shapeSchema.array().parse(marks)) }, { id });
   });
 }
 

@@ -110,12 +110,14 @@ export interface Submission {
   canReopen: boolean;
 }
 
-async function readSubmission(sql: Sql, inspectionId: string): Promise<Submission | null> {
+async function readSubmission(sql: Sql, ctx: Context, inspectionId: string): Promise<Submission | null> {
   const report = await sql.first<
     Pick<Submission, 'pdfPath' | 'generatedAt' | 'emailState'> & { deliveries: string }
   >(
-    'SELECT pdfLocalUri AS pdfPath, generatedAt, emailState, deliveries FROM reports WHERE inspectionId = ?',
+    `SELECT pdfLocalUri AS pdfPath, generatedAt, emailState, deliveries
+     FROM reports JOIN inspections i ON i.id = inspectionId WHERE inspectionId = ? AND inspectorId = ?`,
     inspectionId,
+    ctx.inspectorId,
   );
   if (!report) return null;
   const sends = (await readSends(sql, 'inspectionId', inspectionId)).filter(({ kind }) => kind === 'submit');
@@ -131,7 +133,7 @@ async function readSubmission(sql: Sql, inspectionId: string): Promise<Submissio
 }
 
 export function loadSubmission(ctx: Context, inspectionId: string): Promise<Submission | null> {
-  return ctx.db.read((sql) => readSubmission(sql, inspectionId));
+  return ctx.db.read((sql) => readSubmission(sql, ctx, inspectionId));
 }
 
 /** Sends the finished report to one address alone, in place of one that was refused. The locked records stay as they are. */
@@ -142,7 +144,7 @@ export function resendReport(
   corrected: string,
 ): Promise<void> {
   return ctx.db.write(async (sql) => {
-    const { deliveries = [] } = (await readSubmission(sql, inspectionId)) ?? {};
+    const { deliveries = [] } = (await readSubmission(sql, ctx, inspectionId)) ?? {};
     if (!deliveries.some(({ recipient, state }) => recipient === refused && state === 'failed')) return;
     const alreadyHasIt = deliveries.some(
       ({ recipient, state }) => recipient === corrected && state !== 'failed',
@@ -160,7 +162,7 @@ export function resendReport(
 
 export async function reopenInspection(ctx: Context, inspectionId: string): Promise<void> {
   await ctx.db.write(async (sql) => {
-    if (!(await readSubmission(sql, inspectionId))?.canReopen) throw new Refusal('cannotReopen');
+    if (!(await readSubmission(sql, ctx, inspectionId))?.canReopen) throw new Refusal('cannotReopen');
     await sql.run("DELETE FROM outbox WHERE inspectionId = ? AND kind <> 'receipt'", inspectionId);
     await sql.run('DELETE FROM reports WHERE inspectionId = ?', inspectionId);
     await sql.update('inspections', { status: 'in_progress', frozenTaxRate: null }, { id: inspectionId });

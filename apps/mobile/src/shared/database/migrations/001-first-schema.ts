@@ -152,7 +152,8 @@ CREATE TABLE pins (
   inspectionId TEXT NOT NULL REFERENCES inspections ON DELETE CASCADE,
   findingId TEXT NOT NULL UNIQUE REFERENCES findings ON DELETE CASCADE,
   x REAL NOT NULL,
-  y REAL NOT NULL
+  y REAL NOT NULL,
+  CHECK (x BETWEEN 0 AND 1 AND y BETWEEN 0 AND 1)
 );
 CREATE INDEX pins_of_inspection ON pins (inspectionId);
 
@@ -208,6 +209,7 @@ CREATE TABLE outbox (
   problem TEXT,
   error TEXT
 );
+CREATE INDEX outbox_of_inspection ON outbox (inspectionId);
 
 -- Typed text that is not in a record yet: a value with an error, or a form that has not been saved.
 CREATE TABLE drafts (
