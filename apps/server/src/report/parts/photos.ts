@@ -41,8 +41,8 @@ function rowsOf(cells: readonly Cell[]): Cell[][] {
 }
 
 function drawPhoto(sheet: Sheet, { photo: { marks }, source }: Cell, box: Box): void {
-  sheet.picture(source, box);
   frame(sheet, box);
+  sheet.picture(source, box);
   if (marks.length === 0) return;
   within(sheet, box, () => {
     const path = outlinePath(marks, box);
