@@ -18,9 +18,13 @@ export async function startSmtp() {
   let port = 0;
 
   async function keep(raw: Buffer, recipients: string[]) {
+    const receiver = server;
     const mail = await simpleParser(raw);
+    // Stopped meanwhile, so the sender never hears that it was accepted and will send it again.
+    if (server !== receiver) return;
     messages.push(...recipients.map((recipient) => ({ ...mail, recipient })));
-    arrivals.emit('mail');
+    // After the acceptance has gone out, since whoever is waiting may stop this server next.
+    setImmediate(() => arrivals.emit('mail'));
     await Promise.all(recipients.map((recipient) => holds.get(recipient)));
   }
 

@@ -7,6 +7,7 @@ import { expectRefusal, startWorld } from './support/world';
 
 const { building, letterhead } = sampleContent();
 const finding = (changes: object) => ({ findings: [sampleFinding(1, changes)] });
+const offCanvas = { kind: 'line', from: [0, 0], to: [1, 1.1] };
 const photos = (count: number) => times(count, () => samplePhoto());
 
 test('the largest valid inspection is stored, and holds no further payment', async () => {
@@ -30,6 +31,8 @@ test('one past any limit is refused, naming the field', async () => {
     [/footerText.*20000/, { letterhead: { ...letterhead, footerText: words(20_001) } }],
     [/findings.*300/, { findings: times(301, (index) => sampleFinding(index + 1)) }],
     [/500 photos/, { findings: times(167, (index) => sampleFinding(index + 1, { photos: photos(3) })) }],
+    [/strokes > to > 2/, { diagram: { background: null, strokes: [offCanvas] } }],
+    [/marks > to > 2/, finding({ photos: [samplePhoto({ marks: [offCanvas] })] })],
     [/taxRate/, { taxRate: LIMITS.taxRate + 1 }],
   ];
   for (const [message, changes] of pastLimit)
@@ -50,6 +53,7 @@ test('an oversized body gets its answer, and from a stranger is refused before i
   const { sam, anyone } = await startWorld();
   const [path, huge] = [`/inspections/${randomUUID()}`, ' '.repeat(33 * 1024 * 1024)];
   expectRefusal(await sam.call('PUT', path, huge), 'too_large');
+  expectRefusal(await sam.call('PUT', path, `[${'{},'.repeat(3_000_000)}{}]`), 'too_large', /more items/);
   expectRefusal(await anyone.call('PUT', path, huge), 'unauthorized');
   expectRefusal(await anyone.requestCode('a'.repeat(20_000)), 'too_large');
 });

@@ -1,21 +1,14 @@
 import { ERROR_STATUS, type ErrorBody } from '@termite/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 
 const OUT_OF_SPACE = /^(?:ENOSPC|EDQUOT|EFBIG|SQLITE_FULL)$/;
-
-/** Names the first field that is wrong, counting from 1 as the app does: "content > findings > 3 > title". */
-function describeInvalid({ validation = [] }: FastifyError): string {
-  const { instancePath = '', message } = validation[0] ?? {};
-  const steps = instancePath.split('/').filter(Boolean);
-  const field = steps.map((step) => (/^\d+$/.test(step) ? Number(step) + 1 : step)).join(' > ');
-  return `The server cannot accept ${field || 'this request'}. ${message}.`;
-}
 
 function refusalFor(error: FastifyError): Refusal {
   const { statusCode = 500 } = error;
   if (error instanceof Refusal) return error;
-  if (error.validation) return new Refusal('invalid', describeInvalid(error));
+  const [issue] = error.validation ?? [];
+  if (issue) return invalidField(issue.instancePath.split('/').filter(Boolean), issue.message ?? 'Not valid');
   if (statusCode === 413)
     return new Refusal('too_large', 'This is more than the server takes at once. Shorten it and try again.');
   if (statusCode === 415)

@@ -7,6 +7,8 @@ import type { Renderer, RenderOrder, RenderResult } from './renderer';
 
 const WORKERS = 2;
 const STUCK_AFTER = 15 * MINUTE;
+// A fixed threshold makes glibc hand picture buffers back to the system instead of keeping them.
+const WORKER_ENV = { ...process.env, MALLOC_MMAP_THRESHOLD_: String(128 * 1024) };
 const WORKER_DIED: RenderResult = { ok: false, passing: false, code: 'WORKER_DIED' };
 
 function ask(worker: ChildProcess, order: RenderOrder): Promise<RenderResult> {
@@ -51,7 +53,11 @@ export class RenderPool implements Renderer {
   }
 
   private spawn(): ChildProcess {
-    const worker = fork(this.workerPath, { execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    const worker = fork(this.workerPath, {
+      env: WORKER_ENV,
+      execArgv: [],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
     // Answering phones comes first. Set at once, so that the threads it goes on to start inherit it.
     if (worker.pid) setPriority(worker.pid, Math.min(getPriority() + 5, constants.priority.PRIORITY_LOW));
     const retire = (): void => {

@@ -8,11 +8,13 @@ import {
   syncRequestSchema,
 } from '@termite/domain';
 import { z } from 'zod';
+import { checkDrawings } from '../../inspections/drawings';
 import { isReceiptDone, sendReceipt } from '../../inspections/receipts';
 import { findReport, ownInspection } from '../../inspections/stored';
 import { isSubmitDone, submitInspection } from '../../inspections/submit';
 import { syncInspection } from '../../inspections/sync';
 import { Refusal } from '../../refusal';
+import { boundJsonParsing } from '../boundedJson';
 import { bytesOf, REFUSALS } from '../openApi';
 import { sendStored } from '../sendStored';
 import type { Routes } from '../types';
@@ -22,8 +24,11 @@ const INSPECTION_BYTES = 32 * 1024 * 1024;
 const params = z.object({ id: idSchema });
 
 export const inspectionRoutes: Routes = async (app, { context, jobs }) => {
+  boundJsonParsing(app);
+
   app.put('/inspections/:id', {
     bodyLimit: INSPECTION_BYTES,
+    preValidation: async ({ body }) => checkDrawings(body),
     schema: {
       summary: 'Store an inspection and add its payments',
       params,
