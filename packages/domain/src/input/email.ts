@@ -23,7 +23,8 @@ export function parseEmail(typed: string): Parsed<string> {
     .replace(/^mailto:/i, '')
     .toLowerCase();
 
-  const nameIsAnotherAddress = /^[^"]*@/.test(name) && name.trim().toLowerCase() !== address;
+  const nameIsAnotherAddress =
+    name.replace(/"[^"]*"/g, '').includes('@') && name.trim().toLowerCase() !== address;
   if (nameIsAnotherAddress || /@.*[\s,;].*@/s.test(address)) return reject('emailSeveral');
   if (/[^\s -~]/.test(address)) return reject('emailNonAscii', { address: text });
   return isEmailAddress(address) ? accept(address) : reject('emailFormat', { address: text });

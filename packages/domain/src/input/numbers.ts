@@ -14,7 +14,8 @@ export function parseMoney(typed: string): Parsed<number> {
   if (text === '') return reject('required');
   const figure = text.replace(/^(?:USD ?\$?|US\$|\$) ?| ?(?:USD|\$)$/gi, '');
   if (/^[-(].*\d/.test(figure)) return reject('negative');
-  if (/\d ?(?:-|to) ?\$?\d/.test(figure)) return reject('moneyRange');
+  // A tab parts two cells of a spreadsheet, though once tidied it looks like the space in 1 250.
+  if (/\d ?(?:-|to) ?\$?\d/.test(figure) || /\d\t+\d/.test(typed)) return reject('moneyRange');
   if (/[€£¥₹₩₫]/.test(figure)) return reject('moneyCurrency');
   if (/^[\d,]*\.\d{3,}$/.test(figure)) return reject('moneyDecimals');
 

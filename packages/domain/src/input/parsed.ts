@@ -47,6 +47,7 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 /** Undoes what keyboards and pasting add: invisible marks, odd spaces, full-width forms and smart punctuation. */
 export function tidy(typed: string): string {
   return typed
+    .replaceAll('\0', '')
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
     .replace(/[\uff01-\uff5e]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .replace(/[\u2010-\u2015\u2212]/g, '-')

@@ -35,7 +35,7 @@ function passesLuhn(digits: string): boolean {
 
 /** Tries each run of neighbouring digit groups, so an expiry date typed after the number does not hide it. */
 function holdsCardNumber(text: string): boolean {
-  return (tidy(text).match(/\d+(?:[ .-]+\d+)*/g) ?? []).some((run) => {
+  return (tidy(text).match(/\d+(?:[\s.,/_-]+\d+)*/g) ?? []).some((run) => {
     const groups = run.split(/\D+/);
     return groups.some((_, first) =>
       groups.some((__, last) => {
