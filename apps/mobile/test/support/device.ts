@@ -6,6 +6,9 @@ import type { SqlValue } from '../../src/shared/database/database';
 import { openDatabase } from '../../src/shared/database/migrate';
 import type { Context, Device } from '../../src/shared/services/context';
 import { enterAs, signedInInspector } from '../../src/shared/services/inspectors';
+import type { PickedFile } from '../../src/shared/services/photos';
+import { finishStagedPhotos } from '../../src/shared/services/pictures';
+import { recover } from '../../src/shared/services/recovery';
 import { createSerial } from '../../src/shared/utils/serial';
 import { resizeIn } from './files';
 import { powerOn, type Troubles } from './hardware';
@@ -52,6 +55,14 @@ export class Phone {
     if (inspector) this.ctx = { ...this.device, inspectorId: inspector.id };
   }
 
+  /** Restarts, then repairs what the kill left as the app does at launch. Gives the finding that reopens. */
+  async relaunch(picked: PickedFile[] = []) {
+    await this.restart();
+    const open = await recover(this.ctx, picked);
+    await finishStagedPhotos(this.ctx);
+    return open;
+  }
+
   async signIn(email: string) {
     this.ctx = { ...this.device, inspectorId: (await enterAs(this.device, email)).id };
     return this.ctx;
@@ -59,6 +70,16 @@ export class Phone {
 
   kill() {
     this.power?.kill();
+  }
+
+  /** Kills the app once `steps` more SQL statements and file operations have been let through. */
+  killAfter(steps: number, then = (_step: string) => {}) {
+    this.troubles.beforeStep = (step) => {
+      if (steps-- > 0) return;
+      this.troubles.beforeStep = undefined;
+      this.kill();
+      then(step);
+    };
   }
 
   /** Ends the app cleanly, which leaves the whole database in one file. */

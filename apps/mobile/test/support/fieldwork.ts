@@ -13,6 +13,7 @@ import { finishPhoto } from '../../src/shared/services/pictures';
 import { savePrice } from '../../src/shared/services/prices';
 import { letterheadForm } from '../../src/shared/services/settings';
 import { storeTyped, type Typed, type Values } from '../../src/shared/services/storedForm';
+import { submitInspection } from '../../src/shared/services/submission';
 import { loadWorkspace } from '../../src/shared/services/workspace';
 import type { Phone } from './device';
 
@@ -103,6 +104,12 @@ export function fieldwork(phone: Phone) {
       const photoId = await work.shoot(findingId);
       await work.fillIn(id);
       return { id, findingId, photoId };
+    },
+
+    async submit(changes: Partial<typeof APPOINTMENT> = {}) {
+      const ids = await work.inspect(changes);
+      await submitInspection(phone.ctx, ids.id);
+      return ids;
     },
 
     async pay(inspectionId: string, changes: Partial<typeof PAYMENT> = {}, id = phone.newId()) {

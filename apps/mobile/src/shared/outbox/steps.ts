@@ -77,11 +77,13 @@ async function syncInspection(attempt: Attempt): Promise<void> {
   const { ctx, api, send, token } = attempt;
   if (send.synced) return;
   const { inspectionId } = send;
+  // A plain count would come round again on a phone restored from a backup, and pass for a repeat.
   const request = await ctx.db.write(
     async (sql) => ({
       ...found(
         await sql.first<{ revision: number }>(
-          'UPDATE inspections SET revision = revision + 1 WHERE id = ? RETURNING revision',
+          'UPDATE inspections SET revision = max(revision + 1, ?) WHERE id = ? RETURNING revision',
+          ctx.now().getTime(),
           inspectionId,
         ),
       ),
@@ -93,7 +95,7 @@ async function syncInspection(attempt: Attempt): Promise<void> {
   );
   const held = await api.syncInspection(await token(), inspectionId, request);
   if (held.revision > request.revision) {
-    // The phone was restored from a backup and counts from further back, so this one was taken for a late request.
+    // The phone was restored and its clock is behind, so this one was taken for a late request.
     await ctx.db.write((sql) => sql.update('inspections', { revision: held.revision }, { id: inspectionId }));
     return syncInspection(attempt);
   }
