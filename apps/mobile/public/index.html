@@ -1,0 +1,29 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A multi-line field grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Termite Report needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,71 @@
+import type { ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, widths } from '../theme';
+import { screenStyles } from './Screen';
+
+function useContentStyle(wide: boolean): ScrollViewProps['contentContainerStyle'] {
+  const { bottom } = useSafeAreaInsets();
+  return [screenStyles.centered, styles.content, { paddingBottom: bottom + space.xl }, wide && styles.wide];
+}
+
+export type ScrollRef = KeyboardAwareScrollViewRef;
+
+/** The height of the action bar that rides on the keyboard, and of a line of error text. */
+const CLEAR_OF_KEYBOARD = 140;
+
+/** Scrolls so that the caret stays in sight above the keyboard. */
+export function TypingScroll(props: ScrollViewProps & { ref?: Ref<ScrollRef> }): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={CLEAR_OF_KEYBOARD}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+/** A page of cards. */
+export function Scroll({
+  wide = false,
+  ...rest
+}: ScrollViewProps & { wide?: boolean; ref?: Ref<ScrollRef> }): ReactNode {
+  return <TypingScroll {...rest} contentContainerStyle={useContentStyle(wide)} />;
+}
+
+interface ListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'numColumns'> {
+  render(item: Item): ReactNode;
+  columns?: number;
+}
+
+/** A list that draws only what is near the screen, so its length costs nothing. */
+export function List<Item extends { id: string }>({
+  render,
+  columns = 1,
+  contentContainerStyle,
+  ...rest
+}: ListProps<Item>): ReactNode {
+  const content = useContentStyle(columns > 1);
+  return (
+    <FlatList
+      key={columns}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      {...rest}
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 && styles.columns}
+      contentContainerStyle={[content, contentContainerStyle]}
+      renderItem={({ item }) => <View style={columns > 1 && styles.half}>{render(item)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.md, gap: space.md },
+  wide: { maxWidth: widths.wide },
+  columns: { justifyContent: 'space-between' },
+  half: { width: '49%' },
+});

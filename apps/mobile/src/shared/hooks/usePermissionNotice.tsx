@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../components/Notice';
+import { PermissionDenied, type Permission } from '../platform/picker';
+import { openSystemSettings } from '../platform/systemSettings';
+
+/** `guard` runs something that needs a permission. If that is denied, `notice` says so and leads to the settings. */
+export function usePermissionNotice(): {
+  notice: ReactNode;
+  guard(action: () => Promise<unknown>): Promise<void>;
+} {
+  const { t } = useTranslation();
+  const [denied, setDenied] = useState<Permission | null>(null);
+  return {
+    notice: denied && (
+      <Notice
+        tone="warning"
+        text={t(`photos.denied.${denied}`)}
+        action={t('photos.openSettings')}
+        onPress={openSystemSettings}
+      />
+    ),
+    async guard(action) {
+      try {
+        await action();
+        setDenied(null);
+      } catch (error) {
+        if (!(error instanceof PermissionDenied)) throw error;
+        setDenied(error.permission);
+      }
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import type { Cause } from '@termite/domain';
+import type { RefusalReason } from '../../services/context';
+
+export const messages = {
+  input: {
+    required: 'This is needed.',
+    tooLong: 'This has {{length}} characters, and the limit is {{max}}. Shorten it to save it.',
+    negative: 'This cannot be negative.',
+    moneyZero: 'The amount must be more than $0.',
+    moneyRange: 'Enter one amount, not a range.',
+    moneyDecimals: 'Use at most two decimals. For thousands, write 1,250.',
+    moneyCurrency: 'Enter the amount in US dollars.',
+    moneyFormat: 'Enter an amount in digits, such as 450 or 1,250.50.',
+    moneyTooLarge: 'The most that can be entered is $999,999.99.',
+    zipLength: 'A ZIP has 5 digits, and this has {{digits}}.',
+    zipFormat: 'Enter just the 5 digits of the ZIP, such as 95821.',
+    emailFormat: '“{{address}}” is not an e-mail address. It should look like name@example.com.',
+    emailNonAscii: '“{{address}}” has accented or non-Latin letters, which many mail servers refuse.',
+    emailSeveral: 'This holds more than one address. Enter only one here.',
+    emailTooMany: 'Enter at most {{max}} addresses.',
+    taxFormat: 'Enter a percentage in digits, such as 8.25.',
+    taxDecimals: 'Use at most three decimals, and enter a percentage: 8.25 rather than 0.0825.',
+    taxTooLarge: 'The tax rate cannot be more than 25%.',
+    codeFormat: 'The code has 6 digits.',
+    wholeNumber: 'Enter a whole number from {{min}} to {{max}}.',
+    cardNumber: 'This looks like a whole card number. Enter the last four digits only.',
+    dateFormat: 'Choose a date.',
+    timeFormat: 'Choose a time.',
+    notAChoice: 'Choose one of the options.',
+  } satisfies Record<Cause, string>,
+  refusal: {
+    locked: 'This inspection has been submitted, so it is read-only.',
+    gone: 'That record is no longer here.',
+    findingLimit: 'An inspection holds at most {{findings}} findings.',
+    photoLimit: 'A finding holds at most {{photosPerFinding}} photos.',
+    inspectionPhotoLimit: 'An inspection holds at most {{photosPerInspection}} photos.',
+    strokeLimit: 'A diagram holds at most {{strokes}} strokes. Erase some to draw more.',
+    markLimit: 'A photo holds at most {{marksPerPhoto}} marks.',
+    paymentLimit: 'An inspection holds at most {{payments}} payments.',
+    unreadablePicture: 'It could not be read as a picture. It may be damaged.',
+    priceExists: 'This ZIP already has a price for this category. Edit that one instead.',
+    categoryExists: 'There is already a category with this name.',
+    categoryArchived: 'This category is archived, so findings cannot be added to it.',
+    cannotCover: 'A cost can only be included in another finding that has a price.',
+    needsTitle: 'Give the finding a title first.',
+    needsRecipient: 'Tick or enter at least one recipient.',
+    paymentVoided: 'This payment has been voided.',
+    notReady: 'The checklist is not complete yet.',
+    cannotReopen: 'This inspection can no longer be reopened.',
+  } satisfies Record<RefusalReason, string>,
+  problem: {
+    title: 'That did not work',
+    storage: 'The phone could not store it. Its storage may be full: free some space and try again.',
+    unsaved:
+      'Not saved: the phone’s storage may be full. Free some space without closing this app, and it will be saved.',
+    noAnswer: 'The server did not answer. Check your connection.',
+    strangeAnswer: 'Something other than the server answered. This Wi-Fi may want you to log in first.',
+    serverError: 'The server had a problem: {{error}}',
+    refused: 'The server refused it: {{error}}',
+    pictureLost:
+      'A picture {{error}} can no longer be read from this phone. Reopen the inspection and replace it.',
+  },
+  trouble: {
+    otherTab: {
+      title: 'Open in another tab',
+      hint: 'Only one tab can use your records at a time. Close the other one, and this one will carry on.',
+    },
+    newerData: {
+      title: 'Update the app',
+      hint: 'Your records were saved by a newer version. They have not been touched, and will open once you update.',
+    },
+    cannotOpen: {
+      title: 'Your records could not be opened',
+      hint: 'Nothing has been deleted. Free some storage space and try again. In a browser, the address must be https or localhost.',
+    },
+    crashed: { title: 'Something went wrong', hint: 'Everything you entered is stored on this phone.' },
+  },
+} as const;
