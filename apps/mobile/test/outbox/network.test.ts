@@ -6,7 +6,7 @@ import { createHttpApi } from '../../src/shared/api/httpApi';
 import { loadSends } from '../../src/shared/outbox/queue';
 import { loadSubmission } from '../../src/shared/services/submission';
 import { INSPECTOR, Phone } from '../support/device';
-import { loginPage, passOn, startGateway } from '../support/gateway';
+import { loginPage, passOn, startGateway, type Reply } from '../support/gateway';
 import { linkUp } from '../support/link';
 import { it } from '../support/phoneTest';
 import { mailTo, signInByMail } from '../support/realBackend';
@@ -23,7 +23,7 @@ beforeAll(async () => {
   token = await signInByMail(createHttpApi(gateway.url), smtp, INSPECTOR);
 });
 afterEach(() => {
-  vi.useRealTimers();
+  vi.useRealTimers().restoreAllMocks();
   gateway.handler = passOn;
 });
 afterAll(() => gateway.stop().then(backend.stop).then(smtp.stop));
@@ -82,6 +82,20 @@ describe('over real HTTP and SMTP', () => {
     expect(mail.attachments[0]?.content.equals(kept)).toBe(true);
   });
 
+  it("one receipt's answer, given again, does not pass another off as sent", async ({ phone, work }) => {
+    const { id } = await work.inspect();
+    const paymentId = await work.pay(id);
+    await work.mailReceipt(id, paymentId);
+    await work.mailReceipt(id, paymentId);
+    let first: Promise<Reply> | undefined;
+    gateway.handler = (exchange) =>
+      exchange.call.endsWith('/receipts')
+        ? (first ??= exchange.forward()).then(exchange.reply)
+        : passOn(exchange);
+    await overHttp(phone).drain();
+    expect((await loadSends(phone.ctx)).at(-1)).toMatchObject({ state: 'pending', problem: 'strangeAnswer' });
+  });
+
   it('mail waits without failing while SMTP is down, and goes once when it is back', async ({
     phone,
     work,
@@ -89,6 +103,8 @@ describe('over real HTTP and SMTP', () => {
     const recipients = ['down-1@example.com', 'down-2@example.com'] as const;
     const { id } = await work.submit({ customerEmail: recipients[0], ccEmails: [] });
     await work.mailReceipt(id, await work.pay(id), [recipients[1]]);
+    // The backend runs in this process, and logs each failed try.
+    vi.spyOn(process.stderr, 'write').mockReturnValue(true);
     await smtp.stop();
     expect(await overHttp(phone).drain(6)).toHaveLength(2);
     expect(await loadSends(phone.ctx)).toMatchObject(Array(2).fill({ state: 'pending', failures: 0 }));

@@ -64,15 +64,19 @@ export function createHttpApi(baseURL: string, answerWithinMs: number = RETRY.an
     }
   }
 
-  /** Success is the expected JSON. A Wi-Fi login page also says 200. */
+  /**
+   * Success is the expected JSON, about this very request. A Wi-Fi login page also says 200,
+   * and an earlier answer that a proxy repeats would pass off unsent mail as sent.
+   */
   async function call<Answer>(
     schema: ZodType<Answer>,
     token: string | null,
     request: AxiosRequestConfig,
+    isAboutRequest: (answer: Answer) => boolean = () => true,
   ): Promise<Answer> {
     const { status, data } = await exchange(token, { method: 'POST', ...request });
     const answer = schema.safeParse(data);
-    if (status < 300 && answer.success) return answer.data;
+    if (status < 300 && answer.success && isAboutRequest(answer.data)) return answer.data;
     throw failureOf(status, data);
   }
 
@@ -81,18 +85,31 @@ export function createHttpApi(baseURL: string, answerWithinMs: number = RETRY.an
     verifyCode: (email, code) => call(sessionSchema, null, { url: '/auth/verify', data: { email, code } }),
     signOut: async (token) => void (await call(okSchema, token, { url: '/auth/sign-out', data: {} })),
     uploadPicture: (token, id, bytes) =>
-      call(uploadAnswerSchema, token, {
-        url: '/photos',
-        params: { id },
-        headers: { 'Content-Type': 'application/octet-stream' },
-        // axios sends the whole buffer behind a view, so it gets a buffer of exactly these bytes.
-        data: new Uint8Array(bytes).buffer,
-      }),
+      call(
+        uploadAnswerSchema,
+        token,
+        {
+          url: '/photos',
+          params: { id },
+          headers: { 'Content-Type': 'application/octet-stream' },
+          // axios sends the whole buffer behind a view, so it gets a buffer of exactly these bytes.
+          data: new Uint8Array(bytes).buffer,
+        },
+        (answer) => answer.id === id,
+      ),
     syncInspection: (token, id, data) =>
-      call(syncAnswerSchema, token, { method: 'PUT', url: `/inspections/${id}`, data }),
+      call(
+        syncAnswerSchema,
+        token,
+        { method: 'PUT', url: `/inspections/${id}`, data },
+        (answer) => answer.id === id && answer.revision >= data.revision,
+      ),
     submitInspection: (token, id, data) =>
-      call(submitAnswerSchema, token, { url: `/inspections/${id}/submit`, data }),
-    sendReceipt: (token, data) => call(receiptAnswerSchema, token, { url: '/receipts', data }),
+      call(submitAnswerSchema, token, { url: `/inspections/${id}/submit`, data }, ({ deliveries }) =>
+        data.recipients.every((wanted) => deliveries.some(({ recipient }) => recipient === wanted)),
+      ),
+    sendReceipt: (token, data) =>
+      call(receiptAnswerSchema, token, { url: '/receipts', data }, (answer) => answer.id === data.id),
     async downloadReport(token, id) {
       const { status, data } = await exchange(token, {
         url: `/inspections/${id}/report`,
