@@ -48,6 +48,8 @@ export function TouchSurface({ label, size, preview, onMove, onTrail }: Props): 
         role="img"
         aria-label={label}
         collapsable={false}
+        // A browser would follow a tap with a click, on whatever the tap had just opened.
+        onTouchEnd={(event) => event.preventDefault()}
         style={[StyleSheet.absoluteFill, styles.surface]}
       >
         {shape && <Shapes shapes={[shape]} ink={preview.ink} />}
