@@ -7,12 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { styles } from './photoStyles';
 
-/** expo-camera's zoom runs from 0 to 1, whatever the lens. */
-const ZOOM_STEP = 0.1;
+/** expo-camera's zoom runs from 0 to 1. Android multiplies it by the lens's limit, so 0.1 of an 8× lens does nothing. */
+const ZOOM_STEP = 0.15;
 const ZOOM_PER_DOUBLING = 0.2;
 
 export function Viewfinder({ ref, onFailure }: { ref: Ref<CameraView>; onFailure(): void }): ReactNode {
   const { t } = useTranslation();
+  const [ready, setReady] = useState(false);
   const [torch, setTorch] = useState(false);
   const [front, setFront] = useState(false);
   const [zoom, setZoom] = useState(0);
@@ -28,7 +29,9 @@ export function Viewfinder({ ref, onFailure }: { ref: Ref<CameraView>; onFailure
       <GestureDetector gesture={pinch}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <CameraView
-            ref={ref}
+            // Asked for a shot before it has started, Android's camera never answers.
+            ref={ready ? ref : null}
+            onCameraReady={() => setReady(true)}
             facing={front ? 'front' : 'back'}
             enableTorch={torch}
             zoom={zoom}

@@ -9,19 +9,30 @@ import { tell } from '@store/dialog';
 import type { CameraView } from 'expo-camera';
 import { useState, type RefObject } from 'react';
 
-const TRIES = 20;
+const TRIES = 40;
 const BETWEEN_TRIES_MS = 150;
+/** Leaving the camera waits for its shots, so one that never comes must not be awaited for ever. */
+const ANSWER_WITHIN_MS = 20_000;
 
 /** A camera that has only just started can refuse its first shots, even after it says that it is ready. */
-async function capture(camera: RefObject<CameraView | null>): Promise<string | null> {
-  for (let tries = 0; tries < TRIES && camera.current; tries += 1) {
+async function keepTrying(camera: RefObject<CameraView | null>): Promise<string | null> {
+  for (let tries = 0; tries < TRIES; tries += 1) {
     const picture = await camera.current
-      .takePictureAsync({ quality: 0.9, imageType: 'jpg' })
+      ?.takePictureAsync({ quality: 0.9, imageType: 'jpg' })
       .catch(() => undefined);
     if (picture) return picture.uri;
     await new Promise((resolve) => setTimeout(resolve, BETWEEN_TRIES_MS));
   }
   return null;
+}
+
+function capture(camera: RefObject<CameraView | null>): Promise<string | null> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), ANSWER_WITHIN_MS);
+    keepTrying(camera)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 /** Every tap is a shot: taps queue behind the camera, never behind resizing. `pending` counts those not yet stored. */
