@@ -34,6 +34,18 @@ describe('a payment', () => {
     await expectRefusal(work.mailReceipt(id, paymentId), 'paymentVoided');
   });
 
+  it('once voided cancels its receipt that is still waiting, and no other', async ({ phone, work }) => {
+    const id = await work.schedule();
+    const [mistake, right] = [await work.pay(id), await work.pay(id)];
+    await work.mailReceipt(id, mistake);
+    const kept = await work.mailReceipt(id, right);
+    await voidPayment(phone.ctx, id, mistake);
+    expect(await loadLedger(phone.ctx, id)).toMatchObject({
+      receipts: [{ id: kept }],
+      sends: [{ id: kept }],
+    });
+  });
+
   it('is refused past the limit, though a void still goes in', async ({ phone, work }) => {
     const id = await work.schedule();
     const first = await work.pay(id);

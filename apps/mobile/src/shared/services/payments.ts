@@ -18,7 +18,7 @@ import {
   type ReceiptRequest,
 } from '@termite/domain';
 import type { Sql } from '../database/database';
-import { enqueue, queuedDeliveries, readSends, type Send } from '../outbox/queue';
+import { enqueue, queuedDeliveries, readSends, settleSyncState, type Send } from '../outbox/queue';
 import { found, Refusal, type Context } from './context';
 import { readInspection } from './inspections';
 import { isLocked, statusOf } from './lock';
@@ -86,11 +86,22 @@ function standingPayment(payments: Payment[], id: string): Payment {
   return payment;
 }
 
+/** A receipt that has not begun to leave the phone must not thank anyone for a payment that was a mistake. */
+async function cancelUnsentReceipts(sql: Sql, inspectionId: string, paymentId: string): Promise<void> {
+  const cancelled = await sql.all<{ id: string }>(
+    'DELETE FROM outbox WHERE NOT synced AND id IN (SELECT id FROM receipts WHERE paymentId = ?) RETURNING id',
+    paymentId,
+  );
+  for (const { id } of cancelled) await sql.run('DELETE FROM receipts WHERE id = ?', id);
+  if (cancelled.length > 0) await settleSyncState(sql, inspectionId, 'local');
+}
+
 export function voidPayment(ctx: Context, inspectionId: string, paymentId: string): Promise<void> {
   return ctx.db.write(async (sql) => {
     const payment = standingPayment(await readPayments(sql, inspectionId), paymentId);
     const entry = { ...payment, id: ctx.newId(), receivedOn: calendarDateOf(ctx.now()), voidsId: paymentId };
     await appendPayment(sql, ctx, inspectionId, entry);
+    await cancelUnsentReceipts(sql, inspectionId, paymentId);
   });
 }
 

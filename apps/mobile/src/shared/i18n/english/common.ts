@@ -3,6 +3,7 @@ import { TERMS } from '@termite/domain';
 export const common = {
   terms: TERMS,
   appName: 'Termite Report',
+  appMark: 'A termite inside a house',
   back: 'Back',
   cancel: 'Cancel',
   clearSearch: 'Clear search',

@@ -41,6 +41,8 @@ export const inspections = {
   },
   workspace: {
     sections: 'Sections',
+    scrollDown: 'More sections',
+    scrollUp: 'Earlier sections',
     locked: '{{status}} · Read-only',
     railItem_one: '{{label}}, 1 finding',
     railItem_other: '{{label}}, {{count}} findings',

@@ -50,7 +50,7 @@ export const messages = {
   } satisfies Record<RefusalReason, string>,
   problem: {
     title: 'That did not work',
-    storage: 'The phone could not store it. Its storage may be full: free some space and try again.',
+    storage: 'The phone could not do it. Its storage may be full: free some space and try again.',
     unsaved:
       'Not saved: the phone’s storage may be full. Free some space without closing this app, and it will be saved.',
     noAnswer: 'The server did not answer. Check your connection.',

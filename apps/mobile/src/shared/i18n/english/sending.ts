@@ -3,7 +3,7 @@ export const sending = {
   queue: {
     waiting_one: '1 item queued',
     waiting_other: '{{count}} items queued',
-    automatic: 'sends when there is a signal',
+    automatic: 'sends automatically',
     needsSignIn: 'sign in to send',
     uploading: 'photo {{photo}} of {{of}}',
     failed_one: '1 item could not be sent',
@@ -28,7 +28,8 @@ export const sending = {
     recordAnyway: 'Record it',
     void: 'Void',
     voidQuestion: 'Void this {{amount}} payment?',
-    voidConsequence: 'It stays in the list, and no longer counts toward the balance.',
+    voidConsequence:
+      'It stays in the list, and no longer counts toward the balance. A receipt for it that is still on this phone is cancelled.',
     voided: 'Voided {{date}}',
   },
   receipt: {
