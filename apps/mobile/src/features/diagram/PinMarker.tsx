@@ -1,6 +1,6 @@
 import { colors, fonts, target } from '@shared/theme';
 import { DIAGRAM, pinCentre, pointAt, type Point, type Size } from '@termite/domain';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -34,8 +34,14 @@ export function PinMarker({ number, pin, canvas, selected, handlers }: Props): R
   const [left = 0, top = 0] = pinCentre({ x, y }).map(
     (units) => (units * canvas.width) / DIAGRAM.width - target.least / 2,
   );
-  const movedBy = (by: { translationX: number; translationY: number }): Point =>
-    pointAt(pin.x * canvas.width + by.translationX, pin.y * canvas.height + by.translationY, canvas);
+  // A pan's own translation starts only once it is recognised, which would leave the pin trailing the finger.
+  const grabbed = useRef({ absoluteX: 0, absoluteY: 0 });
+  const under = ({ absoluteX, absoluteY }: typeof grabbed.current): Point =>
+    pointAt(
+      pin.x * canvas.width + absoluteX - grabbed.current.absoluteX,
+      pin.y * canvas.height + absoluteY - grabbed.current.absoluteY,
+      canvas,
+    );
 
   const marker = (
     <View
@@ -72,8 +78,9 @@ export function PinMarker({ number, pin, canvas, selected, handlers }: Props): R
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(DRAG_AFTER)
-    .onUpdate((by) => setDragged({ from: pin, to: movedBy(by) }))
-    .onEnd((by) => handlers.onMove(movedBy(by)));
+    .onBegin((touch) => (grabbed.current = touch))
+    .onUpdate((touch) => setDragged({ from: pin, to: under(touch) }))
+    .onEnd((touch) => handlers.onMove(under(touch)));
   const hold = Gesture.LongPress().runOnJS(true).minDuration(HOLD_MS).onStart(handlers.onRemove);
   const tap = Gesture.Tap().runOnJS(true).onStart(handlers.onSelect);
   return <GestureDetector gesture={Gesture.Race(drag, hold, tap)}>{marker}</GestureDetector>;

@@ -48,7 +48,7 @@ export function EditorBar({
         <AppText face="chip" quiet>
           {t('pricing.runningTotal', { total: formatMoney(workspace.totals.totalCents) })}
         </AppText>
-        <CostLabel finding={finding} findings={workspace.findings} />
+        <CostLabel named finding={finding} findings={workspace.findings} />
       </Row>
       <Row>
         <Button

@@ -7,19 +7,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styles } from './pricingStyles';
 
-/** A finding's cost at the right-hand end of a row, flagged if it still needs the inspector. */
-export function CostLabel({
-  finding,
-  findings,
-}: {
+interface Props {
   finding: FindingSummary;
   findings: FindingSummary[];
-}): ReactNode {
+  /** Says that it is the cost, where another amount stands beside it. */
+  named?: boolean;
+}
+
+/** A finding's cost at the right-hand end of a row, flagged if it still needs the inspector. */
+export function CostLabel({ finding, findings, named }: Props): ReactNode {
   const { t } = useTranslation();
   const cost = costOf(finding, findings);
   return (
     <Row wrap gap="xs" style={styles.cost}>
       {cost.kind === 'unresolved' && <Pill tone="warning" label={t(`cost.flag.${cost.reason}`)} />}
+      {named && (
+        <AppText face="chip" quiet>
+          {t('cost.title')}
+        </AppText>
+      )}
       <AppText face="row">
         {cost.kind === 'unresolved' ? formatMoney(finding.costCents) : formatCost(cost)}
       </AppText>

@@ -11,9 +11,18 @@ import type { Wording } from '@shared/services/wordings';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PixelRatio, useWindowDimensions } from 'react-native';
 import { applyWording } from './applyWording';
 
 const MOST_CHIPS = 12;
+/** On a shorter screen, a second row would push the location chips out of sight. */
+const ROOM_FOR_TWO_ROWS = 720;
+
+/** About as wide as the longer line of the title's best split, so that more chips fit and none is cut short. */
+function widthForTwoLines(title: string): number {
+  const splits = Array.from(title.matchAll(/ |$/g), ({ index }) => Math.max(index, title.length - index - 1));
+  return Math.min(260, 40 + 7.4 * PixelRatio.getFontScale() * Math.min(...splits));
+}
 
 interface Props {
   form: OpenForm<FindingFields>;
@@ -32,29 +41,29 @@ export function WordingChips({ form, finding: { id: findingId, categoryId }, wor
     name: 'title',
     compute: (title) => (wordings.some((wording) => wording.title === title) ? title : ''),
   });
+  const rows = useWindowDimensions().height >= ROOM_FOR_TWO_ROWS ? 2 : 1;
+  const search = (): void => navigation.navigate('Wordings', { fill: { findingId, categoryId } });
+  const chips = [
+    <IconButton key="search" look="soft" icon="magnify" label={t('wording.search')} onPress={search} />,
+    ...offered.map((wording) => (
+      <Chip
+        key={wording.id}
+        label={wording.title}
+        selected={wording.title === usedTitle}
+        onPress={() => applyWording(ctx, findingId, wording, wordings).then(form.reload)}
+        style={{ maxWidth: widthForTwoLines(wording.title) }}
+      />
+    )),
+  ];
   return (
     <FieldFrame label={t('wording.quickFill')}>
-      <Row>
-        <IconButton
-          look="soft"
-          icon="magnify"
-          label={t('wording.search')}
-          onPress={() => navigation.navigate('Wordings', { fill: { findingId, categoryId } })}
-        />
-        <Column grow>
-          <Strip>
-            {offered.map((wording) => (
-              <Chip
-                key={wording.id}
-                label={wording.title}
-                selected={wording.title === usedTitle}
-                onPress={() => applyWording(ctx, findingId, wording, wordings).then(form.reload)}
-                style={{ maxWidth: 132 }}
-              />
-            ))}
-          </Strip>
+      <Strip>
+        <Column gap="sm">
+          {Array.from({ length: rows }, (_, row) => (
+            <Row key={row}>{chips.filter((__, index) => index % rows === row)}</Row>
+          ))}
         </Column>
-      </Row>
+      </Strip>
     </FieldFrame>
   );
 }

@@ -7,8 +7,8 @@ import type { Workspace } from '@shared/services/workspace';
 import { colors, tones } from '@shared/theme';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { RailFrame } from './RailFrame';
 import { styles } from './workspaceStyles';
 
 const WIDTH = { phone: 86, tablet: 124 };
@@ -31,7 +31,7 @@ interface Props {
 
 export function Rail({ workspace: { categories, findings }, pane, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+
   const { fontScale } = useWindowDimensions();
   const width =
     (useColumns() === 2 ? WIDTH.tablet : WIDTH.phone) * Math.min(Math.max(fontScale, 1), LARGEST_TEXT);
@@ -77,7 +77,7 @@ export function Rail({ workspace: { categories, findings }, pane, onOpen }: Prop
   const fixed = (id: keyof typeof FIXED_ICONS): ReactNode => item(id, FIXED_ICONS[id], t(`${id}.title`));
 
   return (
-    <ScrollView style={[styles.rail, { width }]} contentContainerStyle={{ paddingBottom: bottom }}>
+    <RailFrame width={width} showEnd={pane === 'submit'}>
       <View role="tablist" aria-label={t('workspace.sections')} style={styles.items}>
         {fixed('building')}
         <Divider />
@@ -87,6 +87,6 @@ export function Rail({ workspace: { categories, findings }, pane, onOpen }: Prop
         <Divider />
         {(['diagram', 'pricing', 'payment', 'submit'] as const).map(fixed)}
       </View>
-    </ScrollView>
+    </RailFrame>
   );
 }

@@ -5,12 +5,13 @@ export const styles = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row', minHeight: 0 },
   pane: { flex: 1, minWidth: 0 },
   rail: {
-    flexGrow: 0,
+    overflow: 'hidden',
     marginTop: space.md,
     backgroundColor: colors.card,
     borderTopRightRadius: radius.card,
     boxShadow: shadows.card,
   },
+  more: { alignItems: 'center', justifyContent: 'center', borderTopWidth: 1, borderColor: colors.divider },
   items: { padding: 3, gap: 2 },
   item: {
     minHeight: target.main,
@@ -24,7 +25,7 @@ export const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: 3,
-    left: '62%',
+    left: '66%',
     minWidth: 20,
     paddingHorizontal: space.xs,
     paddingVertical: 2,

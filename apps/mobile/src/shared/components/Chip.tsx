@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.bar,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.chipBorder,
     backgroundColor: colors.page,
   },
   selected: { backgroundColor: colors.green, borderColor: colors.green },

@@ -10,6 +10,7 @@ export const colors = {
   secondary: '#666F7F',
   divider: '#E5E7EB',
   fieldBorder: '#8B95A4',
+  chipBorder: '#C3C9D2',
   onColor: '#FFFFFF',
   night: '#000000',
   clear: 'transparent',

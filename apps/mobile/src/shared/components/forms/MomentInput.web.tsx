@@ -1,30 +1,25 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, fonts, target } from '../../theme';
-import { fieldStyles } from './FieldFrame';
+import type { CSSProperties, ReactNode } from 'react';
+import { colors, fonts, radius, target } from '../../theme';
 import type { MomentProps } from './moment';
 
-const INPUT = {
+const STYLE: CSSProperties = {
   height: target.least,
-  width: '100%',
-  padding: 0,
-  border: 0,
+  padding: '0 14px',
+  border: `1px solid ${colors.fieldBorder}`,
+  borderRadius: radius.field,
+  outlineColor: colors.blue,
   font: `16px ${fonts.regular}`,
   color: colors.text,
 };
 
 export function MomentInput({ mode, label, value, onChange }: MomentProps): ReactNode {
   return (
-    <View style={[fieldStyles.box, styles.frame]}>
-      <input
-        type={mode}
-        aria-label={label}
-        value={value}
-        onChange={(event) => onChange(event.target.value)}
-        style={INPUT}
-      />
-    </View>
+    <input
+      type={mode}
+      aria-label={label}
+      value={value}
+      onChange={(event) => onChange(event.target.value)}
+      style={STYLE}
+    />
   );
 }
-
-const styles = StyleSheet.create({ frame: { paddingVertical: 0, paddingHorizontal: 10 } });
