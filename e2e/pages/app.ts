@@ -52,10 +52,10 @@ export class App extends Screen {
     });
   }
 
-  async requestCode(email = this.email) {
+  async requestCode(email = this.email, typedAs = email) {
     const { smtp } = this.product;
     const earlier = new Set(smtp.messages);
-    await this.fill({ 'E-mail address': email });
+    await this.fill({ 'E-mail address': typedAs });
     await this.tap('Send code');
     return codeFrom(await smtp.waitFor((mail) => mail.recipient === email && !earlier.has(mail)));
   }

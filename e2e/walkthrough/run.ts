@@ -1,7 +1,7 @@
 // Enters a case through the real screens on fresh data: npm run walkthrough -- CASE.json OUT_DIR
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { chromium, expect } from '@playwright/test';
+import { chromium, expect, type Locator } from '@playwright/test';
 import { launchOptions } from '../../testing/chromium';
 import { photoFiles } from '../../testing/photoCache';
 import { makeLogo, makeSignature } from '../../testing/pictures';
@@ -35,7 +35,7 @@ async function gatherPhotos(count: number) {
 }
 
 let shots = 0;
-async function shoot(name: string) {
+async function shoot(name: string, centreOn?: Locator) {
   const file = `${String((shots += 1)).padStart(2, '0')}-${name}.png`;
   for (const [size, folder] of [
     ['small', 'small'],
@@ -43,7 +43,8 @@ async function shoot(name: string) {
     ['phone', ''],
   ]) {
     await app.page.setViewportSize(SIZES[size]);
-    await app.page.waitForTimeout(250);
+    await app.page.waitForTimeout(150);
+    await centreOn?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await app.page.screenshot({ path: join(outDir, folder, file) });
   }
 }
@@ -103,6 +104,7 @@ async function submitAndCollect() {
   const mail = await product.smtp.waitFor(({ attachments }) => attachments.length > 0, 300_000);
   writeFileSync(join(outDir, 'report.pdf'), mail.attachments[0].content);
   await expect(app.part('email-state')).toContainText('Sent', { timeout: 90_000 });
+  await expect(app.text('item queued')).toHaveCount(0);
   await shoot('report-ready');
 
   await app.workspace.show('Payment');
@@ -122,7 +124,7 @@ async function submitAndCollect() {
 mkdirSync(outDir, { recursive: true });
 const product = await startProduct();
 const browser = await chromium.launch(launchOptions(...WITH_CAMERA));
-const app = new App(await browser.newPage({ ...PHONE, deviceScaleFactor: 2 }), product);
+const app = new App(await browser.newPage(PHONE), product);
 try {
   await app.launch();
   await app.field('E-mail address').waitFor();

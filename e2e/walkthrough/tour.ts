@@ -1,6 +1,7 @@
+import type { Locator } from '@playwright/test';
 import type { App } from '../pages/app';
 
-export type Shoot = (name: string) => Promise<void>;
+export type Shoot = (name: string, centreOn?: Locator) => Promise<void>;
 
 /** From a finding's editor that has a photo: captions and marks it. */
 export async function tourPhoto(app: App, shoot: Shoot, caption: string) {
@@ -22,10 +23,8 @@ export async function tourPhoto(app: App, shoot: Shoot, caption: string) {
 
 /** From a finding's editor. Takes no photo and uses no wording, so the case stays as written. */
 export async function tourEditor(app: App, shoot: Shoot) {
-  await app.heading('Photos').scrollIntoViewIfNeeded();
-  await shoot('finding-editor');
-  await app.role('radio', 'By others').evaluate((chip) => chip.scrollIntoView({ block: 'center' }));
-  await shoot('finding-editor-cost');
+  await shoot('finding-editor', app.heading('Photos'));
+  await shoot('finding-editor-cost', app.role('radio', 'By others'));
   await app.tap('Search wording');
   await shoot('wording-library');
   await app.back();
