@@ -17,6 +17,8 @@ const newPhone = () => ({
   folders: new Set(['documents', 'cache']),
   diskFull: false,
   database: null as TestConnection | null,
+  /** Replaced when the app is killed. */
+  process: Symbol(),
   keychain: new Map<string, string>(),
   keychainUnreadable: false,
   cameraPermission: 'undetermined' as PermissionStatus,

@@ -56,6 +56,7 @@ export function launch(api = createMemoryApi()) {
 
 /** Ends the app without running what leaving a screen would, and drops a transaction that was still open. */
 export async function kill() {
+  phone.process = Symbol();
   screen.unmount();
   forgetMessages();
   await phone.database?.execAsync('ROLLBACK').catch(() => undefined);
