@@ -8,7 +8,7 @@ import { APP_DIR, expo } from './expo';
 const WEB_INPUTS = [
   'package-lock.json',
   'packages/domain/src',
-  ...['src', 'assets', 'public', 'index.ts', 'app.json', 'metro.config.cjs'].map(
+  ...['src', 'assets', 'public', 'index.ts', 'app.json', 'babel.config.cjs', 'metro.config.cjs'].map(
     (name) => `apps/mobile/${name}`,
   ),
 ];

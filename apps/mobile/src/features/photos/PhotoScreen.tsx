@@ -15,6 +15,7 @@ import { fitInside } from '@termite/domain';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
 import { ResumableZoom, type ResumableZoomRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 import { PhotoActions } from './PhotoActions';
 import { styles } from './photoStyles';
@@ -44,6 +45,11 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactN
   const { locked } = workspace.inspection;
   const turn = (by: number): void => navigation.setParams({ photoId: photos[index + by]?.id ?? photoId });
   const swipe = (direction: SwipeDirection): void => turn({ left: 1, right: -1, up: 0, down: 0 }[direction]);
+  // The zoom view calls this on the UI thread, where a plain function would crash the app.
+  const onSwipe = (direction: SwipeDirection): void => {
+    'worklet';
+    scheduleOnRN(swipe, direction);
+  };
   const toggleZoom = (): void => zoom.current?.zoom(zoom.current.getState().scale > 1 ? 1 : ZOOMED);
   const box = stage && fitInside(photo.size ?? stage, stage);
   return (
@@ -62,7 +68,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactN
       <View onLayout={measure} style={styles.stage}>
         <View style={StyleSheet.absoluteFill}>
           {box && (
-            <ResumableZoom key={photoId} ref={zoom} extendGestures onSwipe={swipe}>
+            <ResumableZoom key={photoId} ref={zoom} extendGestures onSwipe={onSwipe}>
               <MarkedPhoto photo={photo} style={{ width: box.width, height: box.height }} />
             </ResumableZoom>
           )}

@@ -1,10 +1,11 @@
 import { useDialogs } from '@store/dialog';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, space } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DialogWindow } from './DialogWindow';
 import { IconDisc } from './Icon';
 import { Column } from './Layout';
 
@@ -16,13 +17,7 @@ export function DialogHost(): ReactNode {
   const asks = choices.length > 0;
   const mainLook = tone === 'bad' ? 'destructive' : 'primary';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(null)}
-    >
+    <DialogWindow title={title} onClose={() => answer(null)}>
       <View style={styles.scrim}>
         <Column gap="sm" style={styles.box}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
@@ -49,7 +44,7 @@ export function DialogHost(): ReactNode {
           />
         </Column>
       </View>
-    </Modal>
+    </DialogWindow>
   );
 }
 
