@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { formatMoney } from '@termite/domain';
 import { imagesIn, readPdf } from '../testing/pdf';
-import { readPhotos } from '../apps/mobile/src/shared/services/findingRows';
+import { readFindings } from '../apps/mobile/src/shared/services/findingRows';
 import { loadLedger } from '../apps/mobile/src/shared/services/payments';
 import { readLiveContent } from '../apps/mobile/src/shared/services/reportContent';
 import { loadSubmission } from '../apps/mobile/src/shared/services/submission';
@@ -40,7 +40,7 @@ export async function auditPhone(verdict: Verdict, phone: Phone, saved: Acknowle
   const { ctx } = phone;
   const id = saved.inspectionId;
   const { findings } = await ctx.db.read((sql) => readLiveContent(sql, ctx, id));
-  const photos = await ctx.db.read((sql) => readPhotos(sql, 'inspectionId', id));
+  const photos = (await ctx.db.read((sql) => readFindings(sql, id))).flatMap((finding) => finding.photos);
   const numbers = await Promise.all(photos.map(({ path }) => numberOf(phone.pathOf(path))));
   verdict.expectCount('findings on the phone', findings.length, saved.findings);
   verdict.expectEachOnce('on the phone,', wordsIn(JSON.stringify(findings)), saved.words);

@@ -82,7 +82,7 @@ async function savePricing() {
   await app.workspace.show('Pricing');
   await shoot('pricing');
   // A window tall enough for the list to draw every row.
-  await app.page.setViewportSize({ ...SIZES.phone, height: SIZES.phone.height + findings.length * 90 });
+  await app.page.setViewportSize({ ...SIZES.phone, height: SIZES.phone.height + findings.length * 220 });
   await expect(app.part('pricing').getByRole('button')).toHaveCount(findings.length, { timeout: 60_000 });
   writeFileSync(
     join(outDir, 'pricing.txt'),

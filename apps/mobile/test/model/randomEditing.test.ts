@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { loadCategories } from '../../src/shared/services/categories';
 import { found } from '../../src/shared/services/context';
-import { readPhotos } from '../../src/shared/services/findingRows';
 import { loadWorkspace } from '../../src/shared/services/workspace';
 import { Phone, startPhone } from '../support/device';
 import { fieldwork } from '../support/fieldwork';
@@ -27,7 +26,7 @@ const turns = fc.array(
 async function expectAgreement(phone: Phone, model: Model) {
   for (const house of model.houses) {
     const { findings, totals } = await loadWorkspace(phone.ctx, house.id);
-    const photos = await phone.ctx.db.read((sql) => readPhotos(sql, 'inspectionId', house.id));
+    const photos = findings.flatMap((finding) => finding.photos);
     const photoIdsOf = (id: string) =>
       photos.filter(({ findingId }) => findingId === id).map((photo) => photo.id);
     expect({

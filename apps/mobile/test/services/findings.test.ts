@@ -80,7 +80,7 @@ describe('a finding', () => {
     await setPin(phone.ctx, findingId, [0.25, 0.5]);
     await storeTyped(phone.ctx, costForm, findingId, { costCents: '75' });
     await duplicateFinding(phone.ctx, findingId);
-    const copy = { number: 2, title: 'Mud tubes', costCents: 7_500, photoCount: 0, pin: null };
+    const copy = { number: 2, title: 'Mud tubes', costCents: 7_500, photos: [], pin: null };
     expect((await work.findings(id))[1]).toMatchObject(copy);
   });
 

@@ -57,7 +57,7 @@ export function EditorBar({
           icon="camera"
           label={t('photos.photo')}
           aria-label={t('photos.add')}
-          disabled={finding.photoCount >= LIMITS.photosPerFinding}
+          disabled={finding.photos.length >= LIMITS.photosPerFinding}
           onPress={() => permissions.guard(openCamera)}
         />
         {!category?.archived && (

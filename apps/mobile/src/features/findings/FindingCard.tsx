@@ -11,32 +11,12 @@ import { isBlank, type Severity } from '@termite/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePhotos } from '../photos/usePhotos';
 import { CostLabel } from '../pricing/CostLabel';
 import { titleOf } from './findingName';
 import { styles } from './findingStyles';
 
 const SEVERITY_TONES: Record<Severity, Tone> = { info: 'info', minor: 'warning', major: 'bad' };
 const THUMBNAILS_IN_PANE = 3;
-
-function Thumbnails({ finding, most }: { finding: FindingSummary; most: number }): ReactNode {
-  const photos = usePhotos(finding.id);
-  const shown = Math.min(finding.photoCount, most);
-  // The places are there from the start, so that the list does not jump as photos load.
-  return (
-    <Row wrap gap="xs">
-      {Array.from({ length: shown }, (_, index) => {
-        const photo = photos?.[index];
-        return photo ? (
-          <MarkedPhoto key={photo.id} photo={photo} thumbnail style={styles.thumbnail} />
-        ) : (
-          <View key={index} style={styles.thumbnail} />
-        );
-      })}
-      {finding.photoCount > shown && <Pill label={`+${finding.photoCount - shown}`} />}
-    </Row>
-  );
-}
 
 interface Props {
   workspace: Workspace;
@@ -54,6 +34,8 @@ export function FindingCard({ workspace, finding, full, children }: Props): Reac
     navigation.navigate('FindingEditor', { inspectionId: inspection.id, findingId: finding.id });
   const category = full && categories.find(({ id }) => id === finding.categoryId)?.name;
   const place = [category, finding.location].filter(Boolean).join(' · ');
+  const shown = full ? finding.photos : finding.photos.slice(0, THUMBNAILS_IN_PANE);
+  const hidden = finding.photos.length - shown.length;
   return (
     <View style={surfaces.row}>
       <Tappable onPress={open} style={styles.summary}>
@@ -74,8 +56,13 @@ export function FindingCard({ workspace, finding, full, children }: Props): Reac
             )}
           </Column>
         </Row>
-        {finding.photoCount > 0 && (
-          <Thumbnails finding={finding} most={full ? finding.photoCount : THUMBNAILS_IN_PANE} />
+        {shown.length > 0 && (
+          <Row wrap gap="xs">
+            {shown.map((photo) => (
+              <MarkedPhoto key={photo.id} photo={photo} thumbnail style={styles.thumbnail} />
+            ))}
+            {hidden > 0 && <Pill label={`+${hidden}`} />}
+          </Row>
         )}
         {full && !isBlank(finding.recommendation) && (
           <AppText numberOfLines={3}>{finding.recommendation}</AppText>

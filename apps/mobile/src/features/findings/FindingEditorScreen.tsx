@@ -11,13 +11,11 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 import { PhotosCard } from '../photos/PhotosCard';
 import { CostEditor } from '../pricing/CostEditor';
-import { WordingChips } from '../wordings/WordingChips';
 import { EditorBar } from './EditorBar';
 import { FindingActions } from './FindingActions';
 import { styles } from './findingStyles';
-import { JudgementFields } from './JudgementFields';
-import { LocationChips } from './LocationChips';
 import { useEditor } from './useEditor';
+import { WordsCards } from './WordsCards';
 
 function Editor({ route: { params }, navigation }: ScreenProps<'FindingEditor'>): ReactNode {
   const { t } = useTranslation();
@@ -47,30 +45,18 @@ function Editor({ route: { params }, navigation }: ScreenProps<'FindingEditor'>)
             {readOnly && <Notice tone="neutral" icon="lock-outline" text={t('refusal.locked')} />}
             <PhotosCard
               inspectionId={params.inspectionId}
-              finding={finding}
+              findingId={finding.id}
+              photos={finding.photos}
               readOnly={readOnly}
               guard={permissions.guard}
             />
-            <Card>
-              {!readOnly && <WordingChips form={words} finding={finding} wordings={suggestions.wordings} />}
-              <TextField
-                {...field}
-                name="title"
-                label={t('finding.field.title')}
-                autoFocus={fix === 'title'}
-              />
-              <TextField
-                {...field}
-                name="location"
-                label={t('finding.field.location')}
-                autoFocus={fix === 'location'}
-              />
-              {!readOnly && <LocationChips form={words} recent={suggestions.recentLocations} />}
-            </Card>
-            <Card>
-              <TextField {...field} name="details" kind="paragraphs" label={t('finding.field.details')} />
-              <JudgementFields {...field} />
-            </Card>
+            <WordsCards
+              {...field}
+              findingId={finding.id}
+              categoryId={finding.categoryId}
+              suggestions={suggestions}
+              fix={fix}
+            />
           </Column>
           <Column grow={wide} onLayout={showFix}>
             <Card>

@@ -28,7 +28,7 @@ export function PhotoActions({ workspace, photos, photo, onShow }: Props): React
   const { id, findingId } = photo;
   const index = photos.indexOf(photo);
   const others = workspace.findings.filter(
-    (finding) => finding.id !== findingId && finding.photoCount < LIMITS.photosPerFinding,
+    (finding) => finding.id !== findingId && finding.photos.length < LIMITS.photosPerFinding,
   );
 
   function showNeighbour(): void {

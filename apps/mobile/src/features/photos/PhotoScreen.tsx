@@ -19,7 +19,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { ResumableZoom, type ResumableZoomRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 import { PhotoActions } from './PhotoActions';
 import { styles } from './photoStyles';
-import { usePhotos } from './usePhotos';
 
 const ZOOMED = 2.5;
 
@@ -35,7 +34,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactN
   const ctx = useServices();
   const { inspectionId, findingId, photoId } = route.params;
   const workspace = useWorkspace(inspectionId);
-  const photos = usePhotos(findingId) ?? [];
+  const photos = workspace?.findings.find(({ id }) => id === findingId)?.photos ?? [];
   const [stage, measure] = useMeasured();
   const zoom = useRef<ResumableZoomRefType>(null);
   const index = photos.findIndex(({ id }) => id === photoId);

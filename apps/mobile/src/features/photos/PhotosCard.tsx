@@ -7,33 +7,30 @@ import { Card, Column, Heading, Row, Strip } from '@shared/components/Layout';
 import { Tappable } from '@shared/components/Tappable';
 import { useServices } from '@shared/hooks/useServices';
 import { pickFromLibrary } from '@shared/platform/picker';
-import type { FindingSummary } from '@shared/services/findingRows';
+
+import type { Photo } from '@shared/services/findingRows';
 import { colors } from '@shared/theme';
 import { LIMITS } from '@termite/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { styles } from './photoStyles';
-import { addFromPicker, usePhotos } from './usePhotos';
+import { addFromPicker } from './usePhotos';
 
 interface Props {
   inspectionId: string;
-  finding: FindingSummary;
+  findingId: string;
+  photos: Photo[];
   readOnly: boolean;
   guard(action: () => Promise<unknown>): Promise<void>;
 }
 
-export function PhotosCard({
-  inspectionId,
-  finding: { id: findingId, photoCount },
-  readOnly,
-  guard,
-}: Props): ReactNode {
+export function PhotosCard({ inspectionId, findingId, photos, readOnly, guard }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ctx = useServices();
-  const photos = usePhotos(findingId) ?? [];
-  const room = LIMITS.photosPerFinding - photoCount;
+
+  const room = LIMITS.photosPerFinding - photos.length;
   const pick = (): Promise<void> => guard(() => addFromPicker(ctx, findingId, () => pickFromLibrary(room)));
   return (
     <Card gap="sm" style={styles.card}>
@@ -41,7 +38,7 @@ export function PhotosCard({
         <Column grow style={styles.tight}>
           <Heading>{t('photos.title')}</Heading>
           <AppText face="caption" quiet>
-            {t('photos.count', { taken: photoCount, max: LIMITS.photosPerFinding })}
+            {t('photos.count', { taken: photos.length, max: LIMITS.photosPerFinding })}
           </AppText>
         </Column>
         {!readOnly && (

@@ -5,7 +5,7 @@ import { FieldFrame } from '@shared/components/forms/FieldFrame';
 import { Column, Row, Strip } from '@shared/components/Layout';
 import { useServices } from '@shared/hooks/useServices';
 import type { OpenForm } from '@shared/hooks/useStoredForm';
-import type { FindingSummary } from '@shared/services/findingRows';
+
 import type { FindingFields } from '@shared/services/findings';
 import type { Wording } from '@shared/services/wordings';
 import type { ReactNode } from 'react';
@@ -26,12 +26,13 @@ function widthForTwoLines(title: string): number {
 
 interface Props {
   form: OpenForm<FindingFields>;
-  finding: FindingSummary;
+  findingId: string;
+  categoryId: string;
   wordings: Wording[];
 }
 
 /** The category's most used entries, each one tap from filling the finding. */
-export function WordingChips({ form, finding: { id: findingId, categoryId }, wordings }: Props): ReactNode {
+export function WordingChips({ form, findingId, categoryId, wordings }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ctx = useServices();

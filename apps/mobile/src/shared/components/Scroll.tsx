@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,9 @@ interface ListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'numC
   columns?: number;
 }
 
+/** At first, rows beyond the screen would only hold up the pictures of those on it. */
+const SCREENS_DRAWN = { opening: 1.2, scrolling: 5 };
+
 /** A list that draws only what is near the screen, so its length costs nothing. */
 export function List<Item extends { id: string }>({
   render,
@@ -47,13 +50,16 @@ export function List<Item extends { id: string }>({
   ...rest
 }: ListProps<Item>): ReactNode {
   const content = useContentStyle(columns > 1);
+  const [scrolled, setScrolled] = useState(false);
   return (
     <FlatList
       key={columns}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={4}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={scrolled ? SCREENS_DRAWN.scrolling : SCREENS_DRAWN.opening}
+      onScroll={() => setScrolled(true)}
+
       {...rest}
       numColumns={columns}
       columnWrapperStyle={columns > 1 && styles.columns}

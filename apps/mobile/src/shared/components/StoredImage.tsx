@@ -9,5 +9,14 @@ export function StoredImage({
   ...rest
 }: ImageProps & { path: string; label?: string }): ReactNode {
   const uri = useFileUri(path);
-  return <Image {...rest} source={uri} cachePolicy="memory" alt={label} accessibilityLabel={label} />;
+  return (
+    <Image
+      {...rest}
+      source={uri}
+      cachePolicy="memory"
+      loading="eager"
+      alt={label}
+      accessibilityLabel={label}
+    />
+  );
 }

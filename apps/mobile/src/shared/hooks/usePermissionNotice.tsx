@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/Notice';
 import { PermissionDenied, type Permission } from '../platform/picker';
@@ -11,6 +11,15 @@ export function usePermissionNotice(): {
 } {
   const { t } = useTranslation();
   const [denied, setDenied] = useState<Permission | null>(null);
+  const guard = useCallback(async (action: () => Promise<unknown>) => {
+    try {
+      await action();
+      setDenied(null);
+    } catch (error) {
+      if (!(error instanceof PermissionDenied)) throw error;
+      setDenied(error.permission);
+    }
+  }, []);
   return {
     notice: denied && (
       <Notice
@@ -20,14 +29,6 @@ export function usePermissionNotice(): {
         onPress={openSystemSettings}
       />
     ),
-    async guard(action) {
-      try {
-        await action();
-        setDenied(null);
-      } catch (error) {
-        if (!(error instanceof PermissionDenied)) throw error;
-        setDenied(error.permission);
-      }
-    },
+    guard,
   };
 }

@@ -1,7 +1,13 @@
 // The browser's private file system, which stands in for the phone's documents folder.
 
+const folders = new Map<string, FileSystemDirectoryHandle>();
+
 export async function openFolder(name: string): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+  const folder =
+    folders.get(name) ??
+    (await (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true }));
+  folders.set(name, folder);
+  return folder;
 }
 
 export async function locate(path: string): Promise<[FileSystemDirectoryHandle, string]> {

@@ -1,6 +1,8 @@
 import { Camera } from 'expo-camera';
 import * as ImagePicker from 'expo-image-picker';
 import type { PickedFile } from '../services/photos';
+import { chooseImages } from './chooseImages';
+import { filesOf } from './pickerResult';
 
 export type Permission = 'camera' | 'library';
 
@@ -12,9 +14,6 @@ export class PermissionDenied extends Error {
     this.permission = permission;
   }
 }
-
-const filesOf = (result: ImagePicker.ImagePickerResult): PickedFile[] =>
-  (result.assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? uri.replace(/.*\//, '') }));
 
 /** Asked through expo-camera, because the picker answers "granted" in a browser whatever the truth is. */
 export async function requireCamera(): Promise<void> {
@@ -28,14 +27,7 @@ export async function requireCamera(): Promise<void> {
 export async function pickFromLibrary(most: number): Promise<PickedFile[]> {
   if ((await ImagePicker.getMediaLibraryPermissionsAsync()).status === 'denied')
     throw new PermissionDenied('library');
-  return filesOf(
-    await ImagePicker.launchImageLibraryAsync({
-      mediaTypes: ['images'],
-      allowsMultipleSelection: most > 1,
-      selectionLimit: most,
-      orderedSelection: true,
-    }),
-  );
+  return chooseImages(most);
 }
 
 export async function shootWithSystemCamera(): Promise<PickedFile[]> {

@@ -1,45 +1,6 @@
 import type { Costed, FindingText, Shape } from '@termite/domain';
 import type { Sql } from '../database/database';
-import { stagedPath, thumbnailPath } from './pictures';
-
-/** A finding as lists need it: without its details and photos, which can be long. */
-export interface FindingSummary extends Costed, Omit<FindingText, 'details'> {
-  categoryId: string;
-  costOverridden: boolean;
-  listPriceCents: number | null;
-  photoCount: number;
-  /** One of its fields holds text with an error, which is not in the record. */
-  hasDraft: boolean;
-  pin: { x: number; y: number } | null;
-}
-
-type SummaryRow = Omit<FindingSummary, 'costOverridden' | 'priceMissing' | 'hasDraft' | 'pin'> & {
-  costOverridden: number;
-  hasDraft: number;
-  x: number | null;
-  y: number | null;
-};
-
-export async function readFindings(sql: Sql, inspectionId: string): Promise<FindingSummary[]> {
-  const rows = await sql.all<SummaryRow>(
-    `SELECT f.id, number, categoryId, title, location, severity, section, recommendation,
-       costKind, costCents, costOverridden, listPriceCents, includedInId, x, y,
-       (SELECT count(*) FROM photos WHERE findingId = f.id AND removed = 0) AS photoCount,
-       EXISTS (SELECT 1 FROM drafts WHERE recordId = f.id) OR EXISTS (
-         SELECT 1 FROM photos p CROSS JOIN drafts ON recordId = p.id WHERE findingId = f.id AND p.removed = 0
-       ) AS hasDraft
-     FROM findings f LEFT JOIN pins ON pins.findingId = f.id
-     WHERE f.inspectionId = ? AND NOT f.removed ORDER BY creationOrder`,
-    inspectionId,
-  );
-  return rows.map(({ x, y, ...row }) => ({
-    ...row,
-    costOverridden: Boolean(row.costOverridden),
-    priceMissing: !row.costOverridden && row.listPriceCents === null,
-    hasDraft: Boolean(row.hasDraft),
-    pin: x === null || y === null ? null : { x, y },
-  }));
-}
+import { photoPath, stagedPath, thumbnailPath } from './pictures';
 
 export interface Photo {
   id: string;
@@ -52,29 +13,78 @@ export interface Photo {
   thumbnailPath: string;
 }
 
-interface PhotoRow extends Pick<Photo, 'id' | 'findingId' | 'caption'> {
-  marks: string;
-  localUri: string;
-  width: number | null;
-  height: number | null;
+type PhotoColumns = [
+  position: number,
+  id: string,
+  caption: string,
+  marks: Shape[],
+  width: number | null,
+  height: number | null,
+];
+
+/** A finding's photos as one JSON value. Lists then need no query per row, which would load their thumbnails one row at a time. */
+const PHOTOS = `(SELECT json_group_array(json_array(position, p.id, caption, json(marks), width, height))
+  FROM photos p JOIN pictures USING (id) WHERE findingId = f.id AND p.removed = 0)`;
+
+function photosIn(json: string, findingId: string): Photo[] {
+  return (JSON.parse(json) as PhotoColumns[])
+    .sort(([a], [b]) => a - b)
+    .map(([, id, caption, marks, width, height]) => ({
+      id,
+      findingId,
+      caption,
+      marks,
+      ...(width === null || height === null
+        ? { size: null, path: stagedPath(id), thumbnailPath: stagedPath(id) }
+        : { size: { width, height }, path: photoPath(id), thumbnailPath: thumbnailPath(id) }),
+    }));
 }
 
-export async function readPhotos(
-  sql: Sql,
-  of: 'findingId' | 'inspectionId',
-  ownerId: string,
-): Promise<Photo[]> {
-  const rows = await sql.all<PhotoRow>(
-    `SELECT p.id, findingId, caption, marks, localUri, width, height
-     FROM photos p JOIN pictures USING (id) JOIN findings f ON f.id = findingId
-     WHERE ${of} = ? AND NOT p.removed AND NOT f.removed ORDER BY position`,
-    ownerId,
+export async function readPhotos(sql: Sql, findingId: string): Promise<Photo[]> {
+  const row = await sql.first<{ photos: string }>(
+    `SELECT ${PHOTOS} AS photos FROM findings f WHERE id = ? AND NOT removed`,
+    findingId,
   );
-  return rows.map(({ marks, localUri, width, height, ...row }) => ({
+  return photosIn(row?.photos ?? '[]', findingId);
+}
+
+/** A finding as lists need it: without its details, which can be long. */
+export interface FindingSummary extends Costed, Omit<FindingText, 'details'> {
+  categoryId: string;
+  costOverridden: boolean;
+  listPriceCents: number | null;
+  photos: Photo[];
+  /** One of its fields holds text with an error, which is not in the record. */
+  hasDraft: boolean;
+  pin: { x: number; y: number } | null;
+}
+
+type SummaryRow = Omit<FindingSummary, 'costOverridden' | 'priceMissing' | 'photos' | 'hasDraft' | 'pin'> & {
+  photos: string;
+  costOverridden: number;
+  hasDraft: number;
+  x: number | null;
+  y: number | null;
+};
+
+export async function readFindings(sql: Sql, inspectionId: string): Promise<FindingSummary[]> {
+  const rows = await sql.all<SummaryRow>(
+    `SELECT f.id, number, categoryId, title, location, severity, section, recommendation,
+       costKind, costCents, costOverridden, listPriceCents, includedInId, x, y,
+       ${PHOTOS} AS photos,
+       EXISTS (SELECT 1 FROM drafts WHERE recordId = f.id) OR EXISTS (
+         SELECT 1 FROM photos p CROSS JOIN drafts ON recordId = p.id WHERE findingId = f.id AND p.removed = 0
+       ) AS hasDraft
+     FROM findings f LEFT JOIN pins ON pins.findingId = f.id
+     WHERE f.inspectionId = ? AND NOT f.removed ORDER BY creationOrder`,
+    inspectionId,
+  );
+  return rows.map(({ x, y, ...row }) => ({
     ...row,
-    marks: JSON.parse(marks) as Shape[],
-    ...(width === null || height === null
-      ? { size: null, path: stagedPath(row.id), thumbnailPath: stagedPath(row.id) }
-      : { size: { width, height }, path: localUri, thumbnailPath: thumbnailPath(row.id) }),
+    costOverridden: Boolean(row.costOverridden),
+    priceMissing: !row.costOverridden && row.listPriceCents === null,
+    photos: photosIn(row.photos, row.id),
+    hasDraft: Boolean(row.hasDraft),
+    pin: x === null || y === null ? null : { x, y },
   }));
 }

@@ -8,7 +8,7 @@ import { cleanUpPictures, finishPhoto, photoPath, stagedPath } from './pictures'
 import type { StoredForm } from './storedForm';
 
 export function loadPhotos(ctx: Context, findingId: string): Promise<Photo[]> {
-  return ctx.db.read((sql) => readPhotos(sql, 'findingId', findingId));
+  return ctx.db.read((sql) => readPhotos(sql, findingId));
 }
 
 async function countPhotos(sql: Sql, of: 'findingId' | 'inspectionId', id: string): Promise<number> {
@@ -111,7 +111,7 @@ export function changeMarks(ctx: Context, id: string, change: (marks: Shape[]) =
 export function shiftPhoto(ctx: Context, id: string, by: -1 | 1): Promise<void> {
   return ctx.db.write(async (sql) => {
     const { findingId } = await changePhoto(sql, ctx, id);
-    const ids = (await readPhotos(sql, 'findingId', findingId)).map((photo) => photo.id);
+    const ids = (await readPhotos(sql, findingId)).map((photo) => photo.id);
     for (const [index, each] of shifted(ids, id, by).entries())
       await sql.update('photos', { position: index + 1 }, { id: each });
   });

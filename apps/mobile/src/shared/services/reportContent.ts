@@ -3,14 +3,14 @@ import type { Sql } from '../database/database';
 import { readBuilding } from './building';
 import type { Context } from './context';
 import { readDiagram } from './diagram';
-import { readPhotos } from './findingRows';
+
 import { inspectorForm, letterheadForm, readArtwork } from './settings';
 import { readWorkspace } from './workspace';
 
 /** What a report of this inspection would show now. Photos that are still staged are left out. */
 export async function readLiveContent(sql: Sql, ctx: Context, inspectionId: string): Promise<ReportContent> {
   const { inspection, categories, findings } = await readWorkspace(sql, ctx, inspectionId);
-  const photos = await readPhotos(sql, 'inspectionId', inspectionId);
+
   const texts = await sql.all<{ id: string; details: string }>(
     'SELECT id, details FROM findings WHERE inspectionId = ?',
     inspectionId,
@@ -22,9 +22,7 @@ export async function readLiveContent(sql: Sql, ctx: Context, inspectionId: stri
       ...finding,
       categoryName: categories.find(({ id }) => id === finding.categoryId)?.name ?? '',
       details: texts.find(({ id }) => id === finding.id)?.details ?? '',
-      photos: photos.flatMap(({ findingId, size, ...photo }) =>
-        findingId === finding.id && size ? [{ ...photo, ...size }] : [],
-      ),
+      photos: finding.photos.flatMap(({ size, ...photo }) => (size ? [{ ...photo, ...size }] : [])),
     })),
     noFindingsConfirmed: inspection.noFindingsConfirmed,
     diagram: await readDiagram(sql, inspectionId),
