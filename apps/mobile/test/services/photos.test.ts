@@ -126,6 +126,21 @@ describe('a kill', () => {
     );
   });
 
+  it('between a shot’s file and its row gives it to the open finding, unless the file is cut short', async ({
+    phone,
+    work,
+  }) => {
+    const findingId = await addFinding(phone.ctx, await work.schedule(), await work.categoryId());
+    await remember(phone.ctx, 'openFindingId', findingId);
+    const [whole, cutShort] = [phone.newId(), phone.newId()];
+    await phone.ctx.files.write(`staged/${whole}`, await plainPhoto());
+    await phone.ctx.files.write(`staged/${cutShort}`, new Uint8Array());
+
+    expect(await phone.relaunch()).toMatchObject({ findingId });
+    expect(await loadPhotos(phone.ctx, findingId)).toMatchObject([{ id: whole, size: { width: 64 } }]);
+    expect(phone.storedFiles()).toEqual([`pictures/${whole}.jpg`, `pictures/${whole}.small.jpg`]);
+  });
+
   it('at any step of replacing the logo leaves one whole logo and no stray file', async ({ phone }) => {
     const source = phone.offer(await makeLogo());
     const replace = () => setLetterheadPicture(phone.ctx, 'logo', source);

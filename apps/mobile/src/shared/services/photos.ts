@@ -35,24 +35,42 @@ async function checkRoom(sql: Sql, inspectionId: string, findingId: string): Pro
 
 const LAST_POSITION = '(SELECT coalesce(max(position), 0) + 1 FROM photos WHERE findingId = ?1)';
 
+/** Gives a staged file its rows, as the last photo of a finding. */
+export function recordStagedPhoto(ctx: Context, findingId: string, id: string): Promise<void> {
+  return ctx.db.write(async (sql) => {
+    const inspectionId = await changeFinding(sql, ctx, findingId);
+    await sql.insert('pictures', { id, localUri: photoPath(id) });
+    await sql.run(
+      `INSERT INTO photos (findingId, id, position) VALUES (?1, ?2, ${LAST_POSITION})`,
+      findingId,
+      id,
+    );
+    await checkRoom(sql, inspectionId, findingId);
+  });
+}
+
 /** Makes a shot safe: once this resolves, its file and its row both survive a kill. finishPhoto resizes it. */
 export async function stagePhoto(ctx: Context, findingId: string, sourceUri: string): Promise<string> {
   const id = ctx.newId();
   try {
     await ctx.files.takeIn(sourceUri, stagedPath(id));
-    await ctx.db.write(async (sql) => {
-      const inspectionId = await changeFinding(sql, ctx, findingId);
-      await sql.insert('pictures', { id, localUri: photoPath(id) });
-      await sql.run(
-        `INSERT INTO photos (findingId, id, position) VALUES (?1, ?2, ${LAST_POSITION})`,
-        findingId,
-        id,
-      );
-      await checkRoom(sql, inspectionId, findingId);
-    });
+    await recordStagedPhoto(ctx, findingId, id);
     return id;
   } catch (error) {
     await ctx.files.remove(stagedPath(id));
+    throw error;
+  }
+}
+
+/** For a file that is not known to be a picture: if it proves unreadable, it is taken out again. */
+export async function finishOrDropPhoto(ctx: Context, id: string): Promise<void> {
+  try {
+    await finishPhoto(ctx, id);
+  } catch (error) {
+    if (error instanceof Refusal) {
+      await ctx.db.write((sql) => sql.run('DELETE FROM photos WHERE id = ?', id));
+      await cleanUpPictures(ctx);
+    }
     throw error;
   }
 }
@@ -77,12 +95,7 @@ export async function importPhotos(
     );
   }
   for (const { name, id } of staged) {
-    await finishPhoto(ctx, id).catch(async (error: unknown) => {
-      failures.push({ name, error });
-      if (!(error instanceof Refusal)) return;
-      await ctx.db.write((sql) => sql.run('DELETE FROM photos WHERE id = ?', id));
-      await cleanUpPictures(ctx);
-    });
+    await finishOrDropPhoto(ctx, id).catch((error: unknown) => failures.push({ name, error }));
   }
   return failures;
 }

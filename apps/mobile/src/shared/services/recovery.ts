@@ -1,7 +1,7 @@
 import type { Sql } from '../database/database';
-import type { Context } from './context';
+import { Refusal, type Context } from './context';
 import { renumber } from './findings';
-import { importPhotos, type PickedFile } from './photos';
+import { finishOrDropPhoto, importPhotos, recordStagedPhoto, type PickedFile } from './photos';
 import { cleanUpPictures, stagedPath, STAGING_FOLDER } from './pictures';
 
 /** Deletes for good a finding or photo that was removed, once Undo is no longer offered for it. */
@@ -26,15 +26,26 @@ export async function dropLooseEnds(sql: Sql): Promise<void> {
     await renumber(sql, inspectionId);
 }
 
-async function removeStrayStagedFiles({ db, files, pictureWork }: Context): Promise<void> {
-  await pictureWork(async () => {
-    const waiting = await db.read((sql) =>
-      sql.all<{ id: string }>('SELECT id FROM pictures WHERE width IS NULL'),
+/** A staged file with no row is a shot that the kill caught on its way in. It goes to the finding that was open. */
+async function settleStagedFiles(ctx: Context, openFindingId: string | null): Promise<void> {
+  for (const id of await ctx.files.namesIn(STAGING_FOLDER)) {
+    const known = await ctx.db.read((sql) =>
+      sql.first<{ waiting: number }>(
+        'SELECT width IS NULL AS waiting FROM pictures WHERE id = ?1 UNION ALL SELECT 0 FROM leftovers WHERE pictureId = ?1',
+        id,
+      ),
     );
-    for (const name of await files.namesIn(STAGING_FOLDER)) {
-      if (!waiting.some(({ id }) => id === name)) await files.remove(stagedPath(name));
+    if (known?.waiting) continue;
+    try {
+      if (!known && openFindingId !== null) {
+        await recordStagedPhoto(ctx, openFindingId, id);
+        await finishOrDropPhoto(ctx, id);
+      }
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
     }
-  });
+    await ctx.files.remove(stagedPath(id));
+  }
 }
 
 export interface OpenFinding {
@@ -51,17 +62,17 @@ export interface OpenFinding {
 export async function recover(ctx: Context, picked: readonly PickedFile[]): Promise<OpenFinding | undefined> {
   const repair = async (): Promise<void> => {
     const inspector = await ctx.db.read((sql) =>
-      sql.first<{ pickerFindingId: string | null }>(
-        'SELECT pickerFindingId FROM inspectors WHERE id = ?',
+      sql.first<Record<'openFindingId' | 'pickerFindingId', string | null>>(
+        'SELECT openFindingId, pickerFindingId FROM inspectors WHERE id = ?',
         ctx.inspectorId,
       ),
     );
+    await settleStagedFiles(ctx, inspector?.openFindingId ?? null);
     if (inspector?.pickerFindingId) await importPhotos(ctx, inspector.pickerFindingId, picked);
     await ctx.db.write(async (sql) => {
       await sql.update('inspectors', { pickerFindingId: null }, { id: ctx.inspectorId });
       await dropLooseEnds(sql);
     });
-    await removeStrayStagedFiles(ctx);
     await cleanUpPictures(ctx);
   };
   await repair().catch(() => undefined);
