@@ -106,12 +106,16 @@ test('a transparent signature shows black on white, and the letterhead survives 
   expect(channels[0].mean).toBeGreaterThan(230);
 });
 
-test('a tax rate typed as a fraction is explained, and a precise one is kept', async ({ app }) => {
-  await app.settings.within('Tax rate', async () => {
-    await app.fill({ 'Tax rate (%)': '0.0825' });
-    await expect(app.page.getByRole('alert')).toHaveText(/8.25 rather than 0.0825/);
-    await app.fill({ 'Tax rate (%)': '8,625 %' });
-  });
+test('a tax rate typed as a fraction is explained, and no part of it replaces the saved rate', async ({
+  app,
+}) => {
+  await app.settings.setTaxRate('8,625 %');
+  await app.settings.open('Tax rate');
+  await app.field('Tax rate (%)').clear();
+  await app.field('Tax rate (%)').pressSequentially('0.0825');
+  await app.tap('Save');
+  await expect(app.page.getByRole('alert')).toHaveText(/8.25 rather than 0.0825/);
+  await app.restart();
   await app.openHouse();
   await app.workspace.recordFinding('Subterranean', { 'Estimated cost ($)': '148' });
   await app.workspace.show('Pricing');

@@ -16,7 +16,12 @@ export class Settings extends Screen {
     await this.role('tab', 'Dashboard').tap();
   }
 
-  setTaxRate = (rate: string) => this.within('Tax rate', () => this.fill({ 'Tax rate (%)': rate }));
+  async setTaxRate(rate: string) {
+    await this.open('Tax rate');
+    await this.fill({ 'Tax rate (%)': rate });
+    await this.finish();
+    await this.role('tab', 'Dashboard').tap();
+  }
 
   async startPrice(zip: string, category: string, price: string, label = '') {
     await this.tap('Add price');

@@ -1,4 +1,4 @@
-import { formatAmount, formatTaxRate, LIMITS, type Point } from '@termite/domain';
+import { formatAmount, LIMITS, type Point } from '@termite/domain';
 import { chooseCost, costForm } from '../../src/shared/services/costs';
 import { setPin } from '../../src/shared/services/diagram';
 import {
@@ -13,7 +13,7 @@ import {
 import { movePhoto, removePhoto, restorePhoto } from '../../src/shared/services/photos';
 import { deletePrice, savePrice } from '../../src/shared/services/prices';
 import { purgeRemoved } from '../../src/shared/services/recovery';
-import { taxForm } from '../../src/shared/services/settings';
+import { saveTaxRate } from '../../src/shared/services/settings';
 import { storeTyped } from '../../src/shared/services/storedForm';
 import { Phone } from '../support/device';
 import { fieldwork } from '../support/fieldwork';
@@ -143,7 +143,7 @@ export const MOVES = {
   },
   changeTax({ phone, model, cents }) {
     model.taxRate = cents % (LIMITS.taxRate + 1);
-    return storeTyped(phone.ctx, taxForm, phone.ctx.inspectorId, { taxRate: formatTaxRate(model.taxRate) });
+    return saveTaxRate(phone.ctx, model.taxRate);
   },
   restart({ phone, model }) {
     model.relaunch();

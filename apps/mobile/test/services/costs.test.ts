@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { chooseCost, costForm } from '../../src/shared/services/costs';
 import { moveFinding, removeFinding, restoreFinding } from '../../src/shared/services/findings';
 import { deletePrice, loadPrices, saveCostAsListPrice } from '../../src/shared/services/prices';
-import { taxForm } from '../../src/shared/services/settings';
+import { saveTaxRate } from '../../src/shared/services/settings';
 import { storeTyped } from '../../src/shared/services/storedForm';
 import { loadWorkspace } from '../../src/shared/services/workspace';
 import { Phone } from '../support/device';
@@ -25,7 +25,7 @@ async function costsOf(phone: Phone, inspectionId: string) {
 describe('a cost', () => {
   it("is filled in from the ZIP's price, and taxed in the total", async ({ phone, work }) => {
     await work.price(45_000);
-    await storeTyped(phone.ctx, taxForm, phone.ctx.inspectorId, { taxRate: '8' });
+    await saveTaxRate(phone.ctx, 8_000);
     const { id } = await work.inspect();
     expect((await work.open(id)).totals).toMatchObject({ subtotalCents: 45_000, totalCents: 48_600 });
   });

@@ -1,8 +1,9 @@
 import { balanceCents, LIMITS } from '@termite/domain';
 import { describe, expect, vi } from 'vitest';
 import { loadSends } from '../../src/shared/outbox/queue';
+import { costForm } from '../../src/shared/services/costs';
 import { loadLedger, paymentForm, voidPayment } from '../../src/shared/services/payments';
-import { loadForm } from '../../src/shared/services/storedForm';
+import { loadForm, storeTyped } from '../../src/shared/services/storedForm';
 import { AGENT, CUSTOMER, PAYMENT } from '../support/fieldwork';
 import { expectRefusal, it, repeat } from '../support/phoneTest';
 
@@ -44,6 +45,14 @@ describe('a payment', () => {
       receipts: [{ id: kept }],
       sends: [{ id: kept }],
     });
+  });
+
+  it('gets no receipt while a mistyped cost leaves the total in doubt', async ({ phone, work }) => {
+    const id = await work.schedule();
+    const [findingId, paymentId] = [await work.record(id), await work.pay(id)];
+    for (const costCents of ['450', '450-600'])
+      await storeTyped(phone.ctx, costForm, findingId, { costCents });
+    await expectRefusal(work.mailReceipt(id, paymentId), 'costToFix');
   });
 
   it('is refused past the limit, though a void still goes in', async ({ phone, work }) => {

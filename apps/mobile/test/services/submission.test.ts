@@ -28,7 +28,7 @@ import {
   letterheadForm,
   loadArtwork,
   setLetterheadPicture,
-  taxForm,
+  saveTaxRate,
 } from '../../src/shared/services/settings';
 import { storeTyped } from '../../src/shared/services/storedForm';
 import {
@@ -145,13 +145,13 @@ describe('a submitted inspection', () => {
   }) => {
     const { ctx } = phone;
     const priceId = await work.price(45_000);
-    await storeTyped(ctx, taxForm, ctx.inspectorId, { taxRate: '8' });
+    await saveTaxRate(ctx, 8_000);
     await setLetterheadPicture(ctx, 'logo', phone.offer(await makeLogo()));
     const { logo } = await loadArtwork(ctx);
     const { id } = await work.submit();
 
     await work.price(99_000, { id: priceId });
-    await storeTyped(ctx, taxForm, ctx.inspectorId, { taxRate: '10' });
+    await saveTaxRate(ctx, 10_000);
     await storeTyped(ctx, letterheadForm, ctx.inspectorId, { companyName: 'Renamed' });
     await setLetterheadPicture(ctx, 'logo', null);
     await saveCategory(ctx, await work.categoryId(), { name: 'Renamed', iconKey: 'bug', section: 'II' });

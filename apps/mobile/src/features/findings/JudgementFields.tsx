@@ -1,4 +1,4 @@
-import { ChipsField, optionsOf, SelectField } from '@shared/components/forms/SelectField';
+import { optionsOf, SelectField } from '@shared/components/forms/SelectField';
 import type { Form } from '@shared/hooks/useFields';
 import type { FindingFields } from '@shared/services/findings';
 import { SECTIONS, SEVERITIES, type Section } from '@termite/domain';
@@ -19,7 +19,8 @@ export function SectionField<F extends Pick<FindingFields, 'section'>>({
   const chosen = useWatch({ control: field.form.state.control, name: 'section' }) as Section;
   const options = optionsOf(SECTIONS, (section) => t(`terms.section.${section}`));
   return (
-    <ChipsField
+    <SelectField
+      chips
       {...field}
       name="section"
       label={label}

@@ -1,4 +1,4 @@
-import { ChipsField } from '@shared/components/forms/SelectField';
+import { SelectField } from '@shared/components/forms/SelectField';
 import type { Form } from '@shared/hooks/useFields';
 import type { Parser } from '@termite/domain';
 import type { ReactNode } from 'react';
@@ -17,5 +17,5 @@ export function CategoryField<F extends { categoryId: Parser<string> }>({
   const options = (useCategories() ?? [])
     .filter(({ id, archived }) => !archived || id === current)
     .map(({ id, name }) => ({ value: id, label: name }));
-  return <ChipsField form={form} name="categoryId" label={t('category.one')} options={options} />;
+  return <SelectField chips form={form} name="categoryId" label={t('category.one')} options={options} />;
 }

@@ -37,13 +37,12 @@ export function Checklist({
 
   const recipients = reportRecipients(inspection).join('\n');
   const incomplete = findings.filter((finding) => gapsIn(finding, findings).length > 0).length;
-  const fixes: Record<ChecklistItem | 'inspector' | 'tax', () => void> = {
+  const fixes: Record<ChecklistItem | 'inspector', () => void> = {
     building: () => onOpen('building'),
     findings: () => onOpen(categories[0]?.id ?? ''),
     diagram: () => onOpen('diagram'),
     letterhead: () => navigation.navigate('Letterhead'),
     inspector: () => navigation.navigate('Inspector'),
-    tax: () => navigation.navigate('Tax'),
   };
   const describe = (item: Unfinished): string =>
     'number' in item

@@ -58,6 +58,7 @@ export type RefusalReason =
   | 'cannotCover'
   | 'needsTitle'
   | 'needsRecipient'
+  | 'costToFix'
   | 'paymentVoided'
   | 'notReady'
   | 'cannotReopen';

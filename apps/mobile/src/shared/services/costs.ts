@@ -50,6 +50,17 @@ export const costForm: StoredForm<CostFields> = {
   },
 };
 
+/** Whether a cost field holds text with an error. Its finding then counts the last amount that made sense. */
+export async function hasCostToFix(sql: Sql, inspectionId: string): Promise<boolean> {
+  return Boolean(
+    await sql.first(
+      'SELECT 1 FROM findings CROSS JOIN drafts ON recordId = id WHERE inspectionId = ? AND form = ? AND NOT removed',
+      inspectionId,
+      costForm.name,
+    ),
+  );
+}
+
 export type CostChoice =
   | { kind: 'listPrice' }
   | { kind: 'included'; coverId: string }

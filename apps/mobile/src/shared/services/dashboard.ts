@@ -15,8 +15,7 @@ export interface DashboardRow {
   scheduledAt: string;
   status: InspectionStatus;
   emailState: MailState | null;
-  /** How many of its sends are in the queue. */
-  sends: number;
+
   overdue: number;
 }
 
@@ -43,8 +42,7 @@ export async function loadDashboard(
     ([group, condition, order]) => `SELECT * FROM (
       SELECT id, '${group}' AS "group", customerName, street, city, zip, scheduledAt, status,
         status = 'scheduled' AND scheduledAt < ?3 AS overdue,
-        (SELECT emailState FROM reports WHERE inspectionId = i.id) AS emailState,
-        (SELECT count(*) FROM outbox WHERE inspectionId = i.id) AS sends
+        (SELECT emailState FROM reports WHERE inspectionId = i.id) AS emailState
       FROM inspections i WHERE inspectorId = ?1 AND ${condition} AND ${search.where}
       ORDER BY scheduledAt ${order} LIMIT ${shown[group] + 1})`,
   );

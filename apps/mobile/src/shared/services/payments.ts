@@ -20,6 +20,7 @@ import {
 import type { Sql } from '../database/database';
 import { enqueue, queuedDeliveries, readSends, settleSyncState, type Send } from '../outbox/queue';
 import { found, Refusal, type Context } from './context';
+import { hasCostToFix } from './costs';
 import { readInspection } from './inspections';
 import { isLocked, statusOf } from './lock';
 import { dropDrafts, type StoredForm, type Values } from './storedForm';
@@ -118,6 +119,7 @@ export function sendReceipt(
     const payments = await readPayments(sql, inspectionId);
     standingPayment(payments, paymentId);
     const { totalCents } = (await readWorkspace(sql, ctx, inspectionId)).totals;
+    if (await hasCostToFix(sql, inspectionId)) throw new Refusal('costToFix');
     const request = receiptRequestSchema.parse({
       ...receipt,
       recipients,

@@ -2,6 +2,7 @@ import {
   formatTaxRate,
   LIMITS,
   parseTaxRate,
+  taxRateSchema,
   textUpTo,
   type InspectorDetails,
   type LetterheadText,
@@ -9,7 +10,7 @@ import {
 import type { Sql } from '../database/database';
 import { found, type Context } from './context';
 import { readPicture, setArtwork, type StoredPicture } from './pictures';
-import type { StoredForm } from './storedForm';
+import { dropDrafts, type StoredForm } from './storedForm';
 
 const shortText = textUpTo(LIMITS.shortText);
 
@@ -18,10 +19,6 @@ const letterheadFields = {
   licenceNo: shortText,
   addressBlock: textUpTo(LIMITS.addressBlock),
   footerText: textUpTo(LIMITS.footer),
-};
-
-const saveTemplate: StoredForm<Record<never, never>>['autosave'] = {
-  write: (sql, inspectorId, values) => sql.update('templates', values, { inspectorId }),
 };
 
 async function readTemplate<Row>(sql: Sql, columns: string[], inspectorId: string): Promise<Row> {
@@ -34,19 +31,30 @@ export const letterheadForm: StoredForm<typeof letterheadFields> = {
   name: 'letterhead',
   fields: letterheadFields,
   read: (sql, _ctx, id) => readTemplate<LetterheadText>(sql, Object.keys(letterheadFields), id),
-  autosave: saveTemplate,
+  autosave: { write: (sql, inspectorId, values) => sql.update('templates', values, { inspectorId }) },
 };
 
 const taxFields = { taxRate: parseTaxRate };
 
+/** It has a Save button: stored as it was typed, a mistaken 0.0825 would leave 0.082% in every total. */
 export const taxForm: StoredForm<typeof taxFields> = {
   name: 'tax',
   fields: taxFields,
   read: async (sql, _ctx, id) => ({
     taxRate: formatTaxRate((await readTemplate<{ taxRate: number }>(sql, ['taxRate'], id)).taxRate),
   }),
-  autosave: saveTemplate,
 };
+
+export function saveTaxRate(ctx: Context, taxRate: number): Promise<void> {
+  return ctx.db.write(async (sql) => {
+    await sql.update(
+      'templates',
+      { taxRate: taxRateSchema.parse(taxRate) },
+      { inspectorId: ctx.inspectorId },
+    );
+    await dropDrafts(sql, taxForm, ctx.inspectorId);
+  });
+}
 
 const inspectorFields = { displayName: shortText, licenceNo: shortText };
 

@@ -28,7 +28,7 @@ import { readWorkspace } from './workspace';
 /** Something the inspector entered that is not in a record yet, and would be missing from the report. */
 export type Unfinished =
   | { what: 'entry' | 'photo'; findingId: string; number: number }
-  | { what: 'building' | 'letterhead' | 'inspector' | 'tax' };
+  | { what: 'building' | 'letterhead' | 'inspector' };
 
 export interface Readiness {
   unmet: ChecklistItem[];
@@ -46,7 +46,7 @@ async function readReadiness(sql: Sql, ctx: Context, inspectionId: string): Prom
   });
   const forms = await sql.all<Unfinished>(
     `SELECT DISTINCT form AS what FROM drafts
-     WHERE recordId IN (?, ?) AND form IN ('building', 'letterhead', 'inspector', 'tax')`,
+     WHERE recordId IN (?, ?) AND form IN ('building', 'letterhead', 'inspector')`,
     inspectionId,
     ctx.inspectorId,
   );

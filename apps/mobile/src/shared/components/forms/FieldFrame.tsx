@@ -72,9 +72,10 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: radius.field,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
+    outlineColor: colors.blue,
     color: colors.text,
   },
-  focused: { borderColor: colors.blue, outlineColor: colors.blue, outlineWidth: 1, outlineStyle: 'solid' },
+  focused: { borderColor: colors.blue, outlineWidth: 1, outlineStyle: 'solid' },
   invalid: { borderColor: colors.red, outlineColor: colors.red },
   readOnly: { backgroundColor: colors.page, borderColor: colors.divider },
 });

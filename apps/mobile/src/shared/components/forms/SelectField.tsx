@@ -3,10 +3,10 @@ import type { Fields } from '../../services/storedForm';
 import { Chip } from '../Chip';
 import { Row } from '../Layout';
 import { FieldFrame, useField, type FieldProps } from './FieldFrame';
-import type { Option } from './OptionPicker';
+import type { Option, SelectProps } from './OptionPicker';
 import { Select } from './Select';
 
-type Props<F extends Fields> = FieldProps<F> & { options: Option[] };
+type Props<F extends Fields> = FieldProps<F> & { options: Option[]; chips?: boolean };
 
 export function optionsOf<Value extends string>(
   values: readonly Value[],
@@ -15,47 +15,31 @@ export function optionsOf<Value extends string>(
   return values.map((value) => ({ value, label: label(value) }));
 }
 
-/** One choice, made in the system's picker. */
-export function SelectField<F extends Fields>({
-  form,
-  name,
-  label,
-  hint,
-  options,
-  readOnly,
-}: Props<F>): ReactNode {
-  const { value, error, onChange } = useField(form, name);
+/** Every option is a single tap away. */
+function Chips({ label, options, value, readOnly, onChange }: SelectProps): ReactNode {
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <Select label={label} options={options} value={value} readOnly={readOnly} onChange={onChange} />
-    </FieldFrame>
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          disabled={readOnly && option.value !== value}
+          onPress={() => readOnly || onChange(option.value)}
+        />
+      ))}
+    </Row>
   );
 }
 
-/** One choice, with every option a single tap away. */
-export function ChipsField<F extends Fields>({
-  form,
-  name,
-  label,
-  hint,
-  options,
-  readOnly,
-}: Props<F>): ReactNode {
+/** One choice, made in the system's picker or among chips. */
+export function SelectField<F extends Fields>({ form, name, hint, chips, ...choice }: Props<F>): ReactNode {
   const { value, error, onChange } = useField(form, name);
+  const Control = chips ? Chips : Select;
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
-      <Row wrap role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            selected={option.value === value}
-            disabled={readOnly && option.value !== value}
-            onPress={() => readOnly || onChange(option.value)}
-          />
-        ))}
-      </Row>
+    <FieldFrame label={choice.label} hint={hint} error={error}>
+      <Control {...choice} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

@@ -44,6 +44,7 @@ export const messages = {
     cannotCover: 'A cost can only be included in another finding that has a price.',
     needsTitle: 'Give the finding a title first.',
     needsRecipient: 'Tick or enter at least one recipient.',
+    costToFix: 'A cost in Pricing has an entry to fix, so the total is not known yet.',
     paymentVoided: 'This payment has been voided.',
     notReady: 'The checklist is not complete yet.',
     cannotReopen: 'This inspection can no longer be reopened.',

@@ -62,7 +62,6 @@ export const sending = {
       building: 'Building has an entry to fix.',
       letterhead: 'The header or footer has an entry to fix.',
       inspector: 'Your details have an entry to fix.',
-      tax: 'The tax rate needs fixing.',
     },
     fix: 'Fix',
     noFindings: 'I confirm that there are no findings',

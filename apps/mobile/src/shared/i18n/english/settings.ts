@@ -32,7 +32,7 @@ export const settings = {
     title: 'Tax rate',
     about: 'Added to each inspection’s subtotal',
     field: 'Tax rate (%)',
-    hint: 'From 0 to 25, with up to three decimals.',
+    hint: 'From 0 to 25, with up to three decimals. Submitted inspections keep their rate.',
   },
   price: {
     title: 'ZIP price list',

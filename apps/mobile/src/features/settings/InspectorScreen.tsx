@@ -1,7 +1,6 @@
 import { TextField } from '@shared/components/forms/TextField';
 import { Card } from '@shared/components/Layout';
-import { inspectorForm, taxForm } from '@shared/services/settings';
-import { formatTaxRate } from '@termite/domain';
+import { inspectorForm } from '@shared/services/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsForm } from './SettingsForm';
@@ -14,26 +13,6 @@ export function InspectorScreen(): ReactNode {
         <Card>
           <TextField form={form} name="displayName" kind="name" label={t('inspector.name')} />
           <TextField form={form} name="licenceNo" kind="name" label={t('inspector.licence')} />
-        </Card>
-      )}
-    </SettingsForm>
-  );
-}
-
-export function TaxScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <SettingsForm title={t('tax.title')} spec={taxForm}>
-      {(form) => (
-        <Card>
-          <TextField
-            form={form}
-            name="taxRate"
-            kind="decimal"
-            label={t('tax.field')}
-            hint={t('tax.hint')}
-            show={formatTaxRate}
-          />
         </Card>
       )}
     </SettingsForm>
