@@ -40,7 +40,8 @@ test('the eraser takes only what it touches and never a pin; Undo and Redo step 
   await app.finish();
   await app.workspace.show('Diagram');
 
-  await app.diagram.draw('Eraser', [0.5, 0.05], [0.5, 0.35]);
+  // So quick that no reported point lies on the line.
+  await app.diagram.draw('Eraser', [0.5, 0.05], [0.5, 0.45]);
   await expect.poll(() => app.diagram.lines()).toEqual([5]);
   await expect(app.diagram.pin(1)).toBeVisible();
   await app.tap('Undo');

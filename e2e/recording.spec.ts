@@ -143,7 +143,9 @@ test.describe('in an open inspection', () => {
     await app.finish();
 
     await app.workspace.show('Pricing');
+    await app.page.setViewportSize(SIZES.small);
     await app.workspace.finding('#2').tap();
+    await expect(app.editor.cost()).toBeInViewport({ ratio: 1 });
     await app.fill({ [COST]: '450,50' });
     await expect(app.workspace.totals()).toContainText('Total$845.50');
     await app.tap('Use list price ($395.00)');

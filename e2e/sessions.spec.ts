@@ -83,3 +83,14 @@ test('deleting an inspection with a queued send says so, and cancels it', async 
   await expect(app.text('No inspections scheduled')).toBeVisible();
   await expect(app.text('item queued')).toHaveCount(0);
 });
+
+test('queuing more in a dead spot does not use up the tries of what is already waiting', async ({ app }) => {
+  await app.blockApi();
+  await queueReceipt(app, uniqueAddress('customer'));
+  for (let more = 0; more < 5; more += 1) {
+    await app.tap('Send receipt');
+    await app.heading('Receipt').waitFor();
+    await app.finish('Send receipt');
+  }
+  await expect(app.text('6 items queued · sends automatically')).toBeVisible();
+});

@@ -60,6 +60,7 @@ export class Screen {
   async touch(surface: Locator, spots: Spot[], { holdMs = 0 } = {}) {
     await expect(surface).toBeVisible();
     const box = await surface.boundingBox();
+    // Never detached, because that would put an offline page back online.
     const cdp = await this.page.context().newCDPSession(this.page);
     const send = (type, [x, y]: Spot) =>
       cdp.send('Input.dispatchTouchEvent', {
@@ -76,6 +77,5 @@ export class Screen {
     // Lifting at speed would start a fling, and Chromium swallows the tap that follows one.
     if (spots.length > 1) await this.page.waitForTimeout(120);
     await send('touchEnd', spots[0]);
-    await cdp.detach();
   }
 }

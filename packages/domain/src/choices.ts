@@ -7,13 +7,9 @@ export const COST_KINDS = ['priced', 'included', 'by_owner', 'by_others', 'bid_a
 export const PAYMENT_METHODS = ['cash', 'check', 'card', 'other'] as const;
 export const MAIL_STATES = ['queued', 'sent', 'failed'] as const;
 
-export type InspectionType = (typeof INSPECTION_TYPES)[number];
-export type Foundation = (typeof FOUNDATIONS)[number];
-export type Occupancy = (typeof OCCUPANCIES)[number];
 export type Severity = (typeof SEVERITIES)[number];
 export type Section = (typeof SECTIONS)[number];
 export type CostKind = (typeof COST_KINDS)[number];
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type MailState = (typeof MAIL_STATES)[number];
 export type InspectionStatus = 'scheduled' | 'in_progress' | 'submitted' | 'report_ready' | 'failed';
 

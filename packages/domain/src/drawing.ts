@@ -170,13 +170,19 @@ function labelSpines(label: TextShape): Point[][] {
   );
 }
 
-/** Whether the eraser, held at `at` on the diagram, touches a stroke. */
-export function eraserTouches(shape: Shape, at: Point): boolean {
-  const target: Point = [at[0] * DIAGRAM.width, at[1] * DIAGRAM.height];
+/** Whether the eraser touches a stroke on its way to `at`. A quick sweep reports only points far apart. */
+export function eraserTouches(shape: Shape, at: Point, from: Point = at): boolean {
+  const steps = Math.max(1, Math.ceil((distance(from, at) * DIAGRAM.width) / ERASER_REACH));
+  const passed = Array.from({ length: steps }, (_, step): Point => [
+    (at[0] + ((from[0] - at[0]) * step) / steps) * DIAGRAM.width,
+    (at[1] + ((from[1] - at[1]) * step) / steps) * DIAGRAM.height,
+  ]);
   const lines = shape.kind === 'text' ? labelSpines(shape) : outline(shape, DIAGRAM);
   return lines.some((corners) =>
-    corners.some(
-      (corner, index) => distanceToSegment(target, corner, corners[index + 1] ?? corner) <= ERASER_REACH,
+    corners.some((corner, index) =>
+      passed.some(
+        (target) => distanceToSegment(target, corner, corners[index + 1] ?? corner) <= ERASER_REACH,
+      ),
     ),
   );
 }

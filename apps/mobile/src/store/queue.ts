@@ -5,7 +5,7 @@ interface QueueState {
   waiting: number;
   failed: number;
   upload: UploadProgress | null;
-  /** Tries the queue now rather than at its next round. */
+  /** Tries what was just queued now, rather than at the next round. */
   sendNow(): void;
 }
 

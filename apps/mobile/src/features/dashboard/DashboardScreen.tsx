@@ -29,7 +29,12 @@ export function DashboardScreen(): ReactNode {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const { items, today, hour, showMore } = useDashboard(query);
-  const add = (): void => navigation.navigate('InspectionForm', {});
+
+  function add(): void {
+    // A search left in the box would hide the new inspection.
+    setQuery('');
+    navigation.navigate('InspectionForm', {});
+  }
 
   function render(item: DashboardItem): ReactNode {
     if (item.kind === 'inspection') return <InspectionCard row={item.row} />;

@@ -6,7 +6,7 @@ import { Row, surfaces } from '@shared/components/Layout';
 import { StatusPill } from '@shared/components/StatusPill';
 import { Tappable } from '@shared/components/Tappable';
 import { useServices } from '@shared/hooks/useServices';
-import { retrySends } from '@shared/outbox/queue';
+import { loadSends, retrySends } from '@shared/outbox/queue';
 import type { DashboardRow } from '@shared/services/dashboard';
 import { deleteInspection } from '@shared/services/inspections';
 import { isLocked } from '@shared/services/lock';
@@ -26,7 +26,8 @@ export const InspectionCard = memo(function InspectionCard({ row }: { row: Dashb
   const { id: inspectionId, street, status } = row;
 
   async function remove(): Promise<void> {
-    const cancels = row.sends > 0 ? ` ${t('inspection.deleteCancels', { count: row.sends })}` : '';
+    const count = (await loadSends(ctx)).filter((send) => send.inspectionId === inspectionId).length;
+    const cancels = count > 0 ? ` ${t('inspection.deleteCancels', { count })}` : '';
     const consequence = t('inspection.deleteConsequence', { street }) + cancels;
     if (await confirm(t('inspection.deleteQuestion'), consequence, t('delete')))
       await deleteInspection(ctx, inspectionId);

@@ -72,7 +72,12 @@ function Board({
             onImported={() => setMode('draw')}
           />
         )}
-        {mode === 'pins' && <PinControls findings={findings} {...placing} />}
+        {mode === 'pins' && (
+          <PinControls
+            findings={placeFindingId ? findings.filter(({ id }) => id === selectedId) : findings}
+            {...placing}
+          />
+        )}
       </ScrollView>
     </Column>
   );

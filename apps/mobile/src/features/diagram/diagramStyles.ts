@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   // The same height in every mode, so that the canvas does not move when the mode changes.
-  controls: { flexGrow: 0, height: 156 },
+  controls: { flexGrow: 0, height: 124 },
   controlsContent: { gap: space.sm },
   packed: { gap: 0 },
   pin: {

@@ -34,7 +34,7 @@ export function useStrokes(inspectionId: string, stored: Shape[]): Strokes {
   }));
   // Touches can come faster than renders.
   const latest = useRef(shown);
-  const erasing = useRef(false);
+  const sweep = useRef<{ last: Point; erased: boolean } | null>(null);
 
   function go(next: History): void {
     latest.current = next;
@@ -58,12 +58,13 @@ export function useStrokes(inspectionId: string, stored: Shape[]): Strokes {
       change([...latest.current.strokes, shape]);
     },
     eraseAt(at) {
-      const kept = latest.current.strokes.filter((shape) => !eraserTouches(shape, at));
-      if (kept.length === latest.current.strokes.length) return;
-      change(kept, erasing.current);
-      erasing.current = true;
+      const { last, erased } = sweep.current ?? { last: at, erased: false };
+      const kept = latest.current.strokes.filter((shape) => !eraserTouches(shape, at, last));
+      const erases = kept.length < latest.current.strokes.length;
+      if (erases) change(kept, erased);
+      sweep.current = { last: at, erased: erased || erases };
     },
-    liftEraser: () => void (erasing.current = false),
+    liftEraser: () => void (sweep.current = null),
     undo: previous
       ? () => go({ past: past.slice(0, -1), strokes: previous, future: [...future, strokes] })
       : null,

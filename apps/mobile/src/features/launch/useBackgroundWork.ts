@@ -40,7 +40,10 @@ function useOutbox(ctx: Context): void {
         onUpload: (upload) => useQueue.setState({ upload }),
       }),
     );
-    useQueue.setState({ sendNow: drainNow });
+    // Sends that are already failing wait for their round, or a few quick taps would use up their five tries.
+    const sendNew = async (): Promise<void> =>
+      drainNow((await loadSends(ctx)).flatMap(({ id, failures }) => (failures === 0 ? [id] : [])));
+    useQueue.setState({ sendNow: () => void sendNew().catch(() => undefined) });
     const onSignIn = useSession.subscribe((now, before) => now.token !== before.token && drainNow());
     const stops = [stop, onSignIn, onForeground(drainNow), onReconnect(drainNow)];
     return () => stops.forEach((each) => each());

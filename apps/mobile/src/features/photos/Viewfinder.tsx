@@ -10,6 +10,8 @@ import { styles } from './photoStyles';
 /** expo-camera's zoom runs from 0 to 1. Android multiplies it by the lens's limit, so 0.1 of an 8× lens does nothing. */
 const ZOOM_STEP = 0.15;
 const ZOOM_PER_DOUBLING = 0.2;
+/** A camera's first frames are dark, so a tap that came early waits this much longer. */
+const WARM_UP_MS = 400;
 
 export function Viewfinder({ ref, onFailure }: { ref: Ref<CameraView>; onFailure(): void }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +33,7 @@ export function Viewfinder({ ref, onFailure }: { ref: Ref<CameraView>; onFailure
           <CameraView
             // Asked for a shot before it has started, Android's camera never answers.
             ref={ready ? ref : null}
-            onCameraReady={() => setReady(true)}
+            onCameraReady={() => setTimeout(() => setReady(true), WARM_UP_MS)}
             facing={front ? 'front' : 'back'}
             enableTorch={torch}
             zoom={zoom}

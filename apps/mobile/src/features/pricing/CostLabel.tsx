@@ -21,12 +21,8 @@ export function CostLabel({ finding, findings, named }: Props): ReactNode {
   return (
     <Row wrap gap="xs" style={styles.cost}>
       {cost.kind === 'unresolved' && <Pill tone="warning" label={t(`cost.flag.${cost.reason}`)} />}
-      {named && (
-        <AppText face="chip" quiet>
-          {t('cost.title')}
-        </AppText>
-      )}
       <AppText face="row">
+        {named && <AppText face="chip" quiet>{`${t('cost.title')} `}</AppText>}
         {cost.kind === 'unresolved' ? formatMoney(finding.costCents) : formatCost(cost)}
       </AppText>
     </Row>

@@ -9,26 +9,46 @@ import { useStoredForm } from '@shared/hooks/useStoredForm';
 import { costForm } from '@shared/services/costs';
 import type { FindingSummary } from '@shared/services/findingRows';
 import type { Workspace } from '@shared/services/workspace';
-import { colors } from '@shared/theme';
+import { colors, space } from '@shared/theme';
 import { isBlank } from '@termite/domain';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { numberedTitle } from '../findings/findingName';
 import { CostEditor } from './CostEditor';
 import { CostLabel } from './CostLabel';
 import { styles } from './pricingStyles';
 import { TotalsCard } from './TotalsCard';
 
-function OpenCost(props: { workspace: Workspace; finding: FindingSummary }): ReactNode {
-  const form = useStoredForm(costForm, props.finding.id);
-  return form && <CostEditor {...props} form={form} />;
+interface OpenCostProps {
+  workspace: Workspace;
+  finding: FindingSummary;
+  onShown(): void;
+}
+
+function OpenCost({ onShown, ...cost }: OpenCostProps): ReactNode {
+  const form = useStoredForm(costForm, cost.finding.id);
+  const shown = useRef(false);
+  function laidOut(): void {
+    if (!shown.current) onShown();
+    shown.current = true;
+  }
+  return (
+    form && (
+      <View onLayout={laidOut}>
+        <CostEditor {...cost} form={form} />
+      </View>
+    )
+  );
 }
 
 export function PricingPane({ workspace }: { workspace: Workspace }): ReactNode {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string | null>(null);
+  const list = useRef<FlatList<FindingSummary>>(null);
   const { findings, inspection } = workspace;
+  // A row at the bottom of the screen would otherwise open out of sight.
+  const reveal = (item: FindingSummary): void => list.current?.scrollToItem({ item, viewOffset: space.sm });
 
   function render(finding: FindingSummary): ReactNode {
     const open = finding.id === openId;
@@ -52,13 +72,14 @@ export function PricingPane({ workspace }: { workspace: Workspace }): ReactNode 
             )}
           </Row>
         </Tappable>
-        {open && <OpenCost workspace={workspace} finding={finding} />}
+        {open && <OpenCost workspace={workspace} finding={finding} onShown={() => reveal(finding)} />}
       </View>
     );
   }
 
   return (
     <List
+      ref={list}
       testID="pricing"
       data={findings}
       render={render}

@@ -18,7 +18,12 @@ export function Welcome({ children }: { children: ReactNode }): ReactNode {
       <SafeAreaView style={styles.fill}>
         <TypingScroll contentContainerStyle={styles.content}>
           <View style={styles.tile}>
-            <Image source={mark} tintColor={colors.green} alt={t('appMark')} style={styles.mark} />
+            <Image
+              source={mark}
+              tintColor={colors.green}
+              accessibilityLabel={t('appMark')}
+              style={styles.mark}
+            />
           </View>
           <AppText face="display" role="heading" color={colors.onColor} centered>
             {t('appName')}

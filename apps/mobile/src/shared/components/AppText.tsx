@@ -21,6 +21,11 @@ export function AppText({
   style,
   ...rest
 }: Props): ReactNode {
-  const look = { color: quiet ? colors.secondary : color, flexShrink: 1, ...(grow && { flex: 1 }) };
+  const look = {
+    color: quiet ? colors.secondary : color,
+    flexShrink: 1,
+    minWidth: 0,
+    ...(grow && { flex: 1 }),
+  };
   return <Text {...rest} style={[faces[face], look, centered && { textAlign: 'center' }, style]} />;
 }

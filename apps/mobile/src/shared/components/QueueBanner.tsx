@@ -15,27 +15,31 @@ export function QueueBanner(): ReactNode {
   const signedOut = useSession((state) => state.token === null);
   if (waiting + failed === 0) return null;
 
-  const queued = t('queue.waiting', { count: waiting });
   const state = upload
     ? t('queue.uploading', { ...upload })
     : t(signedOut ? 'queue.needsSignIn' : 'queue.automatic');
+  const text = [
+    waiting > 0 && t('queue.waiting', { count: waiting }),
+    failed > 0 ? t('queue.failed', { count: failed }) : state,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const retry = failed > 0 && {
+    action: t('queue.retryAll'),
+    onPress: () => retrySends(ctx, 'inspectorId', ctx.inspectorId).then(sendNow),
+  };
   const signIn = signedOut && {
     action: t('signIn.action'),
     onPress: () => useSession.setState({ renewing: true }),
   };
   return (
     <View style={screenStyles.banner}>
-      {waiting > 0 && (
-        <Notice tone="warning" icon="cloud-upload-outline" text={`${queued} · ${state}`} {...signIn} />
-      )}
-      {failed > 0 && (
-        <Notice
-          tone="bad"
-          text={t('queue.failed', { count: failed })}
-          action={t('queue.retryAll')}
-          onPress={() => retrySends(ctx, 'inspectorId', ctx.inspectorId).then(sendNow)}
-        />
-      )}
+      <Notice
+        tone={failed > 0 ? 'bad' : 'warning'}
+        icon="cloud-upload-outline"
+        text={text}
+        {...(signIn || retry)}
+      />
     </View>
   );
 }

@@ -69,7 +69,7 @@ export function ActionBar({ children, night, bare }: ActionBarProps): ReactNode 
 export const screenStyles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   centered: { width: '100%', maxWidth: widths.form, alignSelf: 'center' },
-  banner: { paddingHorizontal: space.md, paddingTop: space.sm, gap: space.sm },
+  banner: { paddingHorizontal: space.md, paddingTop: space.sm },
 });
 
 const styles = StyleSheet.create({

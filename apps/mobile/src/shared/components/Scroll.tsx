@@ -37,6 +37,7 @@ export function Scroll({
 interface ListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'numColumns'> {
   render(item: Item): ReactNode;
   columns?: number;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** At first, rows beyond the screen would only hold up the pictures of those on it. */

@@ -1,34 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 import { screenStyles } from './Screen';
 
 /** A panel that rises from the bottom, for a quick choice. It shows for as long as it is rendered. */
-export function Sheet({
-  title,
-  onClose,
-  children,
-}: {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-}): ReactNode {
+export function Sheet({ title, onClose, children }: ModalWindowProps): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalWindow title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
         <Column gap="xs" style={[screenStyles.centered, styles.panel, { paddingBottom: bottom }]}>
@@ -41,7 +28,7 @@ export function Sheet({
           {children}
         </Column>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -15,7 +15,7 @@ export function StoredImage({
       source={uri}
       cachePolicy="memory"
       loading="eager"
-      alt={label}
+
       accessibilityLabel={label}
     />
   );

@@ -3,29 +3,35 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, shadows, space, target } from '../theme';
+import { colors, radius, shadows, space } from '../theme';
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { Row } from './Layout';
 import { screenStyles } from './Screen';
 
-/** Clear of the tallest bottom bar. */
+const BELOW_HEADER = 76;
 const ABOVE_BARS = 150;
 
+/** An offer to undo sits under the thumb. Plain news stays up by the header, where it covers no work. */
 export function ToastHost(): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
   if (!toast) return null;
   const { message, undo } = toast;
   return (
-    <View style={[styles.place, { bottom: bottom + ABOVE_BARS }]}>
+    <View
+      style={[
+        styles.place,
+        undo ? { bottom: bottom + ABOVE_BARS } : [styles.passive, { top: top + BELOW_HEADER }],
+      ]}
+    >
       <Row
         role="status"
         aria-live="polite"
-        style={[screenStyles.centered, styles.toast, !undo && styles.passive]}
+        style={[styles.toast, undo && [screenStyles.centered, styles.offer]]}
       >
-        <AppText color={colors.onColor} grow>
+        <AppText color={colors.onColor} grow={Boolean(undo)}>
           {message}
         </AppText>
         {undo && <Button look="lit" label={t('undo')} onPress={() => undo().then(hideToast)} />}
@@ -36,14 +42,21 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'box-none' },
+  place: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  passive: { pointerEvents: 'none' },
   toast: {
-    minHeight: target.main,
-    padding: space.sm,
-    paddingLeft: space.lg,
+    maxWidth: '100%',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
     borderRadius: radius.row,
     backgroundColor: colors.nightControl,
     boxShadow: shadows.raised,
   },
-  passive: { pointerEvents: 'none' },
+  offer: { paddingRight: space.sm },
 });

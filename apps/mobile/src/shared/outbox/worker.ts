@@ -82,7 +82,7 @@ export function createOutbox(ctx: Context, link: Link): Outbox {
 const FIRST_POLL_MS = 1_500;
 
 /** Drains now and every 60 s, and asks sooner after sends that the server is working on. */
-export function keepDraining(outbox: Outbox): { drainNow(): void; stop(): void } {
+export function keepDraining(outbox: Outbox): { drainNow(only?: string[]): void; stop(): void } {
   let stopped = false;
   let poll: ReturnType<typeof setTimeout> | undefined;
 
@@ -102,7 +102,7 @@ export function keepDraining(outbox: Outbox): { drainNow(): void; stop(): void }
   const timer = setInterval(() => run(), RETRY.everyMs);
   run();
   return {
-    drainNow: () => run(),
+    drainNow: (only) => run(only),
     stop() {
       stopped = true;
       clearInterval(timer);

@@ -49,7 +49,7 @@ export function TouchSurface({ label, size, preview, onMove, onTrail }: Props): 
         aria-label={label}
         collapsable={false}
         // A browser would follow a tap with a click, on whatever the tap had just opened.
-        onTouchEnd={(event) => event.preventDefault()}
+        onTouchEnd={(event) => event.cancelable && event.preventDefault()}
         style={[StyleSheet.absoluteFill, styles.surface]}
       >
         {shape && <Shapes shapes={[shape]} ink={preview.ink} />}
