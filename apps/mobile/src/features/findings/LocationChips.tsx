@@ -28,6 +28,9 @@ export function LocationChips({ form, recent }: { form: Form<FindingFields>; rec
   const { t } = useTranslation();
   const location = useWatch({ control: form.state.control, name: 'location' });
   const names = (kind: 'areas' | 'sides' | 'members'): string[] => t(`location.${kind}`).split('|');
+  // A location that is just one chip's word keeps that chip's usual place.
+  const words = [...names('areas'), ...names('sides'), ...names('members')];
+  const phrases = recent.filter((label) => !words.includes(label));
   const parts = (labels: string[]): ReactNode =>
     labels.map((label) => (
       <PlaceChip key={label} form={form} label={label} selected={holdsPart(location, label)} />
@@ -35,7 +38,7 @@ export function LocationChips({ form, recent }: { form: Form<FindingFields>; rec
   return (
     <>
       <Strip>
-        {recent.map((label) => (
+        {phrases.map((label) => (
           <PlaceChip
             key={label}
             form={form}
@@ -44,7 +47,7 @@ export function LocationChips({ form, recent }: { form: Form<FindingFields>; rec
             recent={recent}
           />
         ))}
-        {parts(names('areas').filter((area) => !recent.includes(area)))}
+        {parts(names('areas'))}
       </Strip>
       <Strip>{parts(names('sides'))}</Strip>
       <Strip>{parts(names('members'))}</Strip>
