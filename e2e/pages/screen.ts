@@ -39,6 +39,8 @@ export class Screen {
     const button = await this.button(name).elementHandle();
     await button.tap();
     await button.waitForElementState('hidden');
+    // A handle would keep the closed screen in the page's memory.
+    await button.dispose();
   }
 
   /** Lists draw only what is near the screen, so this scrolls through `rows` until `wanted` is drawn. */
