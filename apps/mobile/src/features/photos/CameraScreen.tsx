@@ -27,7 +27,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   const ctx = useServices();
   const { findingId } = route.params;
   const camera = useRef<CameraView>(null);
-  const { shoot, pending } = useShutter(camera, findingId);
+  const { shoot, pending, stored } = useShutter(camera, findingId);
   const photos = usePhotos(findingId) ?? [];
   const { notice, guard } = usePermissionNotice();
   const [failed, setFailed] = useState(false);
@@ -45,7 +45,9 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     systemCamera.run();
   }
 
-  const taken = Math.min(photos.length + pending, LIMITS.photosPerFinding);
+  // A shot is stored a moment before the list of photos has it.
+  const known = new Set([...photos.map(({ id }) => id), ...stored]);
+  const taken = Math.min(known.size + pending, LIMITS.photosPerFinding);
   const room = LIMITS.photosPerFinding - taken;
   const last = photos.at(-1);
   return (

@@ -39,20 +39,23 @@ function capture(camera: RefObject<CameraView | null>): Promise<string | null> {
 export function useShutter(
   camera: RefObject<CameraView | null>,
   findingId: string,
-): { shoot(): void; pending: number } {
+): { shoot(): void; pending: number; stored: string[] } {
   const ctx = useServices();
   const [inTurn] = useState(createSerial);
   const [pending, setPending] = useState(0);
+  const [stored, setStored] = useState<string[]>([]);
 
   async function takeOne(): Promise<void> {
     const uri = await inTurn(() => capture(camera));
     if (uri === null) return void tell(t('camera.missedTitle'), t('camera.missed'));
     const id = await stagePhoto(ctx, findingId, uri);
+    setStored((ids) => [...ids, id]);
     finishPhoto(ctx, id).catch(showError);
   }
 
   return {
     pending,
+    stored,
     shoot() {
       feelShutter();
       setPending((count) => count + 1);
