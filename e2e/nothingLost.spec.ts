@@ -142,3 +142,18 @@ test('a second tab says that the records are in use, and takes over when the fir
   await app.page.close();
   await expect(second.dashboard.row(STREET)).toBeVisible();
 });
+
+test('a half-written wording survives a restart, and is not offered again once saved', async ({ app }) => {
+  await app.settings.open('Wording library');
+  await app.tap('Add entry');
+  await app.fill({ Title: 'Planter box', Details: 'A planter box holds soil against the siding.' });
+  await app.restart();
+  await app.settings.open('Wording library');
+  await app.tap('Add entry');
+  await expect(app.field('Details')).toHaveValue('A planter box holds soil against the siding.');
+
+  await app.choose('Conditions');
+  await app.finish();
+  await app.tap('Add entry');
+  await expect(app.field('Title')).toBeEmpty();
+});

@@ -3,7 +3,8 @@ import { FieldFrame, useField } from '@shared/components/forms/FieldFrame';
 import { FormScreen } from '@shared/components/forms/FormScreen';
 import { TextField } from '@shared/components/forms/TextField';
 import { Card, Row } from '@shared/components/Layout';
-import { useFields, type Form } from '@shared/hooks/useFields';
+import { useDraftedForm } from '@shared/hooks/useDraftedForm';
+import type { Form } from '@shared/hooks/useFields';
 import { useRecords } from '@shared/hooks/useRecords';
 import { useRecordId, useServices } from '@shared/hooks/useServices';
 import type { ScreenProps } from '@shared/routes';
@@ -44,7 +45,9 @@ export function CategoryFormScreen({ route }: ScreenProps<'CategoryForm'>): Reac
   const id = useRecordId(category?.id);
   const inUse = useRecords('categoryInUse', isCategoryInUse, id);
   const { name, iconKey, section } = category ?? BLANK;
-  const form = useFields(categoryFields, { initial: { name, iconKey, section } });
+  const form = useDraftedForm('category', categoryFields, { name, iconKey, section }, category?.id);
+  if (!form) return null;
+
   const way = inUse ? 'archive' : 'delete';
   const removal = {
     label: t(`category.${way}.label`),

@@ -1,7 +1,7 @@
 import { FormScreen } from '@shared/components/forms/FormScreen';
 import { TextField } from '@shared/components/forms/TextField';
 import { Card } from '@shared/components/Layout';
-import { useFields } from '@shared/hooks/useFields';
+import { useDraftedForm } from '@shared/hooks/useDraftedForm';
 import { useRecordId, useServices } from '@shared/hooks/useServices';
 import type { ScreenProps } from '@shared/routes';
 import { deletePrice, priceFields, savePrice } from '@shared/services/prices';
@@ -17,9 +17,9 @@ export function PriceFormScreen({ route }: ScreenProps<'PriceForm'>): ReactNode 
   const ctx = useServices();
   const { price } = route.params;
   const id = useRecordId(price?.id);
-  const form = useFields(priceFields, {
-    initial: price ? { ...price, unitPrice: formatAmount(price.unitPrice) } : BLANK,
-  });
+  const saved = price ? { ...price, unitPrice: formatAmount(price.unitPrice) } : BLANK;
+  const form = useDraftedForm('price', priceFields, saved, price?.id);
+  if (!form) return null;
   return (
     <FormScreen
       title={t(price ? 'price.edit' : 'price.add')}

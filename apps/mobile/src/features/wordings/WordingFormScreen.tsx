@@ -1,7 +1,7 @@
 import { FormScreen } from '@shared/components/forms/FormScreen';
 import { TextField } from '@shared/components/forms/TextField';
 import { Card } from '@shared/components/Layout';
-import { useFields } from '@shared/hooks/useFields';
+import { useDraftedForm } from '@shared/hooks/useDraftedForm';
 import { useRecordId, useServices } from '@shared/hooks/useServices';
 import type { ScreenProps } from '@shared/routes';
 import { deleteWording, saveWording, wordingFields } from '@shared/services/wordings';
@@ -17,7 +17,8 @@ export function WordingFormScreen({ route }: ScreenProps<'WordingForm'>): ReactN
   const ctx = useServices();
   const { wording } = route.params;
   const id = useRecordId(wording?.id);
-  const form = useFields(wordingFields, { initial: wording ?? BLANK });
+  const form = useDraftedForm('wording', wordingFields, wording ?? BLANK, wording?.id);
+  if (!form) return null;
   return (
     <FormScreen
       title={t(wording ? 'wording.edit' : 'wording.add')}

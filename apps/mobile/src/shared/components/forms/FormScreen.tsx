@@ -53,9 +53,10 @@ export function FormScreen<F extends Fields>({
     ({ data }) => void mayLeave().then((leaving) => leaving && navigation.dispatch(data.action)),
   );
 
-  function finish(): void {
+  async function finish(): Promise<void> {
     if (finished.current) return;
     finished.current = true;
+    await form.discard?.().catch(showError);
     navigation.goBack();
   }
 
@@ -68,7 +69,7 @@ export function FormScreen<F extends Fields>({
       return form.state.setError(refusedAt as string, { message: describeError(error) });
     }
     feelSaved();
-    finish();
+    await finish();
   }
 
   async function remove({ label, question, consequence, run }: NonNullable<typeof removal>): Promise<void> {
