@@ -85,7 +85,8 @@ test('pins and strokes keep their place at every size, over a portrait and a lan
     await app.choose('Import');
     await app.pickFiles('Choose image', await plan(width, height));
     if (index > 0) await app.answer('Replace');
-    const image = app.diagram.canvas().locator('img');
+    // The old image stays underneath for a moment.
+    const image = app.diagram.canvas().locator('img').last();
     await expect(image).toHaveJSProperty('naturalWidth', width);
     if (index === 0) await app.diagram.draw('Box', [0.4, 0.2], [0.8, 0.4]);
 

@@ -45,6 +45,7 @@ test('a large sideways photo is stored upright at 1600 px, without its GPS posit
       app.editor
         .photos()
         .locator('img')
+        .last()
         .evaluate((img) => img['naturalHeight']),
     )
     .toBe(320);
@@ -148,7 +149,7 @@ test('marks show in the viewer and the strip, and leave the file untouched', asy
 test('the viewer zooms and turns to the next photo without gestures', async ({ app }) => {
   await app.editor.addPhotos(await photoFiles(2));
   await app.editor.photos().first().tap();
-  const shown = app.page.locator('img').filter({ visible: true });
+  const shown = app.page.locator('img').filter({ visible: true }).last();
   const width = async () => Math.round((await shown.boundingBox()).width);
   await expect.poll(width).toBe(390);
   await app.tap('Zoom');

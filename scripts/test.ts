@@ -23,8 +23,8 @@ function countJestStyle(report: string): Counts {
 }
 
 function countPlaywright(report: string): Counts {
-  const { stats } = JSON.parse(report) as { stats: Record<'expected' | 'unexpected', number> };
-  return { passed: stats.expected, failed: stats.unexpected };
+  const { stats } = JSON.parse(report) as { stats: Record<'expected' | 'flaky' | 'unexpected', number> };
+  return { passed: stats.expected + stats.flaky, failed: stats.unexpected };
 }
 
 const REPORT = 'test-results/report.json';

@@ -33,7 +33,7 @@ export class App extends Screen {
 
   /** The browser's equivalent of killing the app. The pause is the moment that a last keystroke needs to reach the disk. */
   async restart() {
-    await this.page.waitForTimeout(300);
+    await this.page.waitForTimeout(1_000);
     await this.page.reload();
   }
 

@@ -30,5 +30,6 @@ export class Workspace extends Screen {
     await this.show('Submit');
     await this.tap('Submit report');
     await this.answer('Submit');
+    await this.text('Read-only').waitFor();
   }
 }
