@@ -121,3 +121,12 @@ test('a tax rate typed as a fraction is explained, and no part of it replaces th
   await app.workspace.show('Pricing');
   await expect(app.workspace.totals()).toContainText('Tax (8.625%)$12.77');
 });
+
+test('a long list can be flung to its last row', async ({ app }) => {
+  await app.settings.open('Wording library');
+  await app.page.mouse.move(200, 400);
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 2_000);
+    await expect(app.button(/^Locked room/)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+});

@@ -60,18 +60,21 @@ export function List<Item extends { id: string }>({
       maxToRenderPerBatch={4}
       windowSize={scrolled ? SCREENS_DRAWN.scrolling : SCREENS_DRAWN.opening}
       onScroll={() => setScrolled(true)}
-
       {...rest}
       numColumns={columns}
       columnWrapperStyle={columns > 1 && styles.columns}
-      contentContainerStyle={[content, contentContainerStyle]}
-      renderItem={({ item }) => <View style={columns > 1 && styles.half}>{render(item)}</View>}
+      contentContainerStyle={[content, styles.list, contentContainerStyle]}
+      ListHeaderComponentStyle={styles.cell}
+      renderItem={({ item }) => <View style={[styles.cell, columns > 1 && styles.half]}>{render(item)}</View>}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { padding: space.md, gap: space.md },
+  // A list adds up its cells to know where it is, and would not count a gap between them.
+  list: { gap: 0 },
+  cell: { paddingBottom: space.md },
   wide: { maxWidth: widths.wide },
   columns: { justifyContent: 'space-between' },
   half: { width: '49%' },
